@@ -1,0 +1,39 @@
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+
+from sotto.database import Database
+from sotto.errors import ErrorResponse, register_error_handlers
+from sotto.health.router import router as health_router
+from sotto.media.models import MEDIA_URL_PREFIX
+from sotto.media.static_files import ImmutableStaticFiles
+from sotto.settings import Settings
+from sotto.sync.router import router as sync_router
+from sotto.sync.service import SyncBodyCache
+
+MAX_REQUEST_BODY_BYTES = 256 * 1024
+API_ROUTERS = [health_router, sync_router]
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = FastAPI(
+        title="Sotto",
+        version=version("sotto"),
+        # The interactive documentation loads scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    app.state.settings = settings
+    app.state.database = Database(settings.database_url)
+    app.state.sync_body_cache = SyncBodyCache()
+
+    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    register_error_handlers(app)
+    for router in API_ROUTERS:
+        app.include_router(router)
+    settings.media_directory.mkdir(parents=True, exist_ok=True)
+    app.mount(MEDIA_URL_PREFIX, ImmutableStaticFiles(directory=settings.media_directory))
+    return app

@@ -1,0 +1,28 @@
+from typing import Annotated
+
+import typer
+import uvicorn
+from fastapi import FastAPI
+
+from sotto.app import create_app
+from sotto.cli.startup import connect_database, load_settings
+
+
+def create_production_app() -> FastAPI:
+    return create_app(load_settings())
+
+
+def serve(
+    host: Annotated[str, typer.Option(envvar="HOST")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
+    workers: Annotated[int, typer.Option(envvar="WORKERS", min=1)] = 2,
+) -> None:
+    """Serve the API, the back office and the account pages."""
+    connect_database(load_settings().database_url)
+    uvicorn.run(
+        f"{__name__}:{create_production_app.__name__}",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+    )

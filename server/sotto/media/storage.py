@@ -1,0 +1,19 @@
+import os
+from hashlib import sha256
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+CONTENT_HASH_LENGTH = 32
+
+
+def store_file(media_directory: Path, content: bytes, extension: str) -> str:
+    """Write `content` under its hash and return the file name. A partial file is never visible."""
+    file_name = f"{sha256(content).hexdigest()[:CONTENT_HASH_LENGTH]}.{extension}"
+    with TemporaryDirectory(dir=media_directory, prefix=".staging-") as staging_directory:
+        staged_path = Path(staging_directory, file_name)
+        with staged_path.open("wb") as staged_file:
+            staged_file.write(content)
+            staged_file.flush()
+            os.fsync(staged_file.fileno())
+        staged_path.replace(media_directory / file_name)
+    return file_name

@@ -1,0 +1,10 @@
+"""Configuration, read from environment variables of the same name in upper case."""
+
+from pathlib import Path
+
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    database_url: str
+    media_directory: Path
