@@ -1,0 +1,77 @@
+import { expect } from '@playwright/test';
+
+import type { Catalog } from '@/types/catalog';
+
+import { API_URL } from '../support/addresses';
+import { test } from '../support/phone';
+
+async function fetchTourStops(tourId: string) {
+  const catalog: Catalog = await (await fetch(`${API_URL}/sync`)).json();
+  return catalog.stops
+    .filter((stop) => stop.tourId === tourId)
+    .sort((left, right) => left.order - right.order);
+}
+
+test('a visitor picks a tour, seeks, moves on, and keeps listening on Home', async ({ phone }) => {
+  await phone.openApp();
+  await phone.press('Tours', 'tab');
+  await phone.press(/^Harbour Stories, .*Adults$/);
+  await phone.press('Start tour');
+  await phone.expectPositionToAdvance();
+
+  await phone.press('Position', 'slider');
+  await expect.poll(() => phone.getMediaPositionSec()).toBeGreaterThan(25);
+
+  await phone.press('Next stop');
+  await expect(phone.findText(/^Stop 2 of 10$/)).toBeVisible();
+  await phone.press('Minimise player');
+  await phone.press('Back');
+  await phone.press('Home', 'tab');
+  await expect(phone.findControl(/^Open player/)).toBeVisible();
+  await phone.expectPositionToAdvance();
+});
+
+test('a downloaded tour plays every stop after a restart without a connection', async ({
+  phone,
+}) => {
+  const stops = await fetchTourStops('harbour-stories-tour');
+  await phone.openApp('/tour/harbour-stories-tour');
+  await phone.press(/^Download Harbour Stories/);
+  await expect(phone.findText('Downloaded')).toBeVisible({ timeout: 60_000 });
+
+  await phone.cutConnection();
+  await phone.page.reload();
+  await phone.press('Start tour');
+
+  for (const stop of stops) {
+    await expect(phone.findControl(stop.title, 'heading')).toBeVisible();
+    await phone.expectPositionToAdvance(stop.mediaType);
+    await phone.press(stop === stops.at(-1) ? 'Finish tour' : 'Next stop');
+  }
+  await expect(phone.findText('Tour complete')).toBeVisible();
+});
+
+test('a child answers every question and collects every stamp', async ({ phone }) => {
+  const stops = await fetchTourStops('harbour-detectives');
+  await phone.openApp('/tour/harbour-detectives');
+  await phone.press('Start tour');
+
+  for (const stop of stops) {
+    const { options, correctIndex } = stop.quizQuestion!;
+    await phone.press(options[correctIndex]!);
+    await phone.press(stop === stops.at(-1) ? 'Finish tour' : /^Up next/);
+  }
+
+  await expect(phone.findText('You collected 6 of 6 stamps on Harbour Detectives.')).toBeVisible();
+});
+
+test('the preview panel raises the phone to the ear', async ({ phone, page }) => {
+  await phone.openApp('/panel.html');
+  const app = page.frameLocator('iframe');
+  await app.getByRole('button', { name: /^Harbour Stories, .*Adults$/ }).click();
+  await app.getByRole('button', { name: 'Start tour' }).click();
+
+  await page.getByLabel('Raised to the ear').check();
+
+  await expect(page.getByText('Sound: earpiece')).toBeVisible();
+});

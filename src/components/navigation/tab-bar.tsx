@@ -1,0 +1,82 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+
+import { GlassSurface } from '@/components/ui/glass-surface';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useFloatingBarOffset } from '@/hooks/use-bottom-inset';
+import { commonStrings } from '@/i18n/common';
+import { brandColors } from '@/theme/colors';
+import { motion, radii, sizes, spacing } from '@/theme/metrics';
+
+const PILL_INSET = 6;
+const MAX_LABEL_SCALE = 1.2;
+
+export const TABS = [
+  { name: 'index', label: commonStrings.tabs.home, icon: 'home' },
+  { name: 'tours', label: commonStrings.tabs.tours, icon: 'headset' },
+  { name: 'you', label: commonStrings.tabs.you, icon: 'person' },
+] as const satisfies { name: string; label: string; icon: IconName }[];
+
+export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
+  const [tabWidth, setTabWidth] = useState(0);
+  const activeIndex = TABS.findIndex(({ name }) => name === state.routes[state.index]?.name);
+  const pillStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(activeIndex * tabWidth, motion.tabSpring) }],
+  }));
+
+  return (
+    <GlassSurface style={[styles.bar, { bottom: useFloatingBarOffset() }]}>
+      <Animated.View style={[styles.pill, { width: tabWidth }, pillStyle]} />
+      <View
+        role="tablist"
+        onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / TABS.length)}
+        style={styles.tabs}
+      >
+        {TABS.map(({ name, label, icon }, index) => {
+          const isActive = index === activeIndex;
+          const tone = isActive ? 'onGold' : 'text';
+          const route = state.routes.find((candidate) => candidate.name === name);
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              onPress={() => route && navigateToTab(route.key)}
+              style={styles.tab}
+            >
+              <Icon name={isActive ? icon : `${icon}-outline`} tone={tone} />
+              <Text variant="captionLabel" tone={tone} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </GlassSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    height: sizes.tabBar,
+    borderRadius: radii.pill,
+  },
+  pill: {
+    position: 'absolute',
+    top: PILL_INSET,
+    bottom: PILL_INSET,
+    left: PILL_INSET,
+    borderRadius: radii.pill,
+    backgroundColor: brandColors.gold,
+  },
+  tabs: { flex: 1, flexDirection: 'row', marginHorizontal: PILL_INSET },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ThenAndNow } from '@/components/building-history/then-and-now';
+import { CatalogImage } from '@/components/catalog/catalog-image';
+import { useServices } from '@/hooks/use-services';
+import { radii, shadows } from '@/theme/metrics';
+import type { Stop } from '@/types/catalog';
+
+type Props = { stop: Stop; frameAspectRatio?: number };
+
+/** The stop's video, its then-and-now comparison, or its uncropped picture. */
+export function StopVisual({ stop, frameAspectRatio = 4 / 3 }: Props) {
+  const { Surface } = useServices().device.videoPlayer;
+
+  if (stop.mediaType === 'video') {
+    return (
+      <View style={[styles.picture, styles.video]}>
+        <CatalogImage image={stop} size="full" style={StyleSheet.absoluteFill} />
+        <Surface style={StyleSheet.absoluteFill} />
+      </View>
+    );
+  }
+  if (stop.historicImageUrl) {
+    return <ThenAndNow stop={stop} style={[styles.picture, { aspectRatio: frameAspectRatio }]} />;
+  }
+
+  // The frame keeps one height, so that the controls stay in position from stop to stop.
+  const details = stop.imageDetails;
+  const aspectRatio = details ? details.width / details.height : frameAspectRatio;
+  const width = `${Math.min(1, aspectRatio / frameAspectRatio) * 100}%` as const;
+  return (
+    <View style={[styles.frame, { aspectRatio: frameAspectRatio }]}>
+      <CatalogImage image={stop} size="full" style={[styles.picture, { width, aspectRatio }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  picture: { borderRadius: radii.lg, overflow: 'hidden', boxShadow: shadows.floating },
+  video: { aspectRatio: 16 / 9 },
+});

@@ -1,0 +1,77 @@
+import { type ReactNode, useState } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+
+const DRAG_THRESHOLD = 6;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+type Props = {
+  label: string;
+  /** From 0 at the left edge to 1 at the right. */
+  fraction: number;
+  valueText: string;
+  /** The change for one swipe of a screen reader. */
+  step: number;
+  onDrag(fraction: number): void;
+  onCommit(fraction: number): void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** The behaviour of a horizontal slider: drag, tap, or adjust with a screen reader. */
+export function DragTrack({
+  label,
+  fraction,
+  valueText,
+  step,
+  onDrag,
+  onCommit,
+  style,
+  children,
+}: Props) {
+  const [width, setWidth] = useState(1);
+  const pan = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    failOffsetY: [-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD],
+    onUpdate: ({ x }) => onDrag(clampFraction(x / width)),
+    onDeactivate: ({ x }) => onCommit(clampFraction(x / width)),
+  });
+  const tap = useTapGesture({
+    runOnJS: true,
+    onActivate: ({ x }) => onCommit(clampFraction(x / width)),
+  });
+
+  return (
+    <GestureDetector gesture={useCompetingGestures(pan, tap)}>
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(fraction * 100)}
+        aria-valuetext={valueText}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onCommit(
+            clampFraction(fraction + (nativeEvent.actionName === 'increment' ? step : -step)),
+          )
+        }
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={style}
+      >
+        {children}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function clampFraction(fraction: number): number {
+  return Math.min(Math.max(fraction, 0), 1);
+}

@@ -1,0 +1,16 @@
+import type { Subscribe } from './subscription';
+
+export type Emitter<Value> = { emit(value: Value): void; subscribe: Subscribe<Value> };
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    emit(value) {
+      listeners.forEach((listener) => listener(value));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,6 @@
+/** For small values. Android cannot read one above 2 MB. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

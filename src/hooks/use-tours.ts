@@ -1,0 +1,53 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { findTourContent, listToursOnShow } from '@/lib/catalog/catalog-index';
+import { findResumeStop } from '@/lib/playback/playback-controller';
+import { getTourProgress, type TourProgress } from '@/lib/playback/tour-progress';
+import type { Stop, TourContent } from '@/types/catalog';
+
+import { useMuseumDate } from './use-app-status';
+import { useCatalog } from './use-catalog';
+import { useServices } from './use-services';
+
+/** A downloaded tour keeps its stored stops until its update is complete. */
+export function useToursOnShow(): TourContent[] {
+  const catalog = useCatalog();
+  const today = useMuseumDate();
+  const downloads = useStore(useServices().downloadsStore, (state) => state.downloads);
+  return useMemo(
+    () =>
+      listToursOnShow(catalog, today).flatMap(
+        ({ id }) => downloads[id]?.installed ?? findTourContent(catalog, id) ?? [],
+      ),
+    [catalog, today, downloads],
+  );
+}
+
+/** Undefined if the tour is unpublished or its exhibition is not on show. */
+export function useTourContent(tourId: string | null | undefined): TourContent | undefined {
+  return useToursOnShow().find(({ tour }) => tour.id === tourId);
+}
+
+/** Omits the position, so that saving it re-renders nothing. */
+export function useTourProgress(tourId: string): Omit<TourProgress, 'positionSec'> {
+  return useStore(
+    useServices().progressStore,
+    useShallow((state) => {
+      const { currentStopId, heardStopIds, answeredStopIds } = getTourProgress(state, tourId);
+      return { currentStopId, heardStopIds, answeredStopIds };
+    }),
+  );
+}
+
+export function useResumeStop(content: TourContent | undefined): Stop | undefined {
+  return useStore(
+    useServices().progressStore,
+    (state) => content && findResumeStop(content, state),
+  );
+}
+
+export function useLastTour(): TourContent | undefined {
+  return useTourContent(useStore(useServices().progressStore, (state) => state.lastTourId));
+}

@@ -1,0 +1,59 @@
+import type { Unsubscribe } from '@/device/subscription';
+import { DownloadManager } from '@/lib/downloads/download-manager';
+import {
+  CatalogImagePrefetcher,
+  listCatalogImageFiles,
+} from '@/lib/media/catalog-image-prefetcher';
+import { listTourFiles } from '@/lib/media/media-file';
+import { loadDownloadsStore } from '@/store/downloads-store';
+
+import type { CoreServices } from './core-services';
+import type { PlaybackServices } from './playback-services';
+
+export type DownloadServices = Awaited<ReturnType<typeof loadDownloadServices>>;
+
+export async function loadDownloadServices(services: CoreServices & PlaybackServices) {
+  const { device, mediaLibrary, catalogRepository, playback } = services;
+  const downloadsStore = await loadDownloadsStore(device);
+  const downloadManager = new DownloadManager({
+    store: downloadsStore,
+    mediaLibrary,
+    getFreeByteCount: () => device.fileStorage.getFreeByteCount(),
+    onFilesReleased: deleteUnusedMedia,
+  });
+
+  function deleteUnusedMedia(): void {
+    const { catalog, artworkIndex } = catalogRepository.store.getState();
+    const { nowPlaying } = playback.store.getState();
+    // Without the whole catalogue, a file that is in use would look unused.
+    if (!catalog || !artworkIndex) return;
+    mediaLibrary
+      .deleteFilesExcept([
+        ...listCatalogImageFiles(catalog, artworkIndex),
+        ...downloadManager.listRetainedFiles(),
+        ...(nowPlaying ? listTourFiles(nowPlaying) : []),
+      ])
+      .catch(device.reportError);
+  }
+
+  return { downloadsStore, downloadManager, deleteUnusedMedia };
+}
+
+export function startDownloadServices(services: CoreServices & DownloadServices): Unsubscribe[] {
+  const { catalogRepository, mediaLibrary, downloadManager, deleteUnusedMedia } = services;
+  const imagePrefetcher = new CatalogImagePrefetcher(mediaLibrary);
+  downloadManager.resumeDownloads();
+  return [
+    catalogRepository.store.subscribe(
+      ({ catalog, artworkIndex, isSyncing, syncFailure }, previous) => {
+        const didSync = previous.isSyncing && !isSyncing && !syncFailure;
+        if (!catalog || !didSync) return;
+        downloadManager.updateDownloads(catalog);
+        deleteUnusedMedia();
+        imagePrefetcher.prefetchFiles(listCatalogImageFiles(catalog, artworkIndex));
+      },
+    ),
+    () => imagePrefetcher.dispose(),
+    () => downloadManager.dispose(),
+  ];
+}

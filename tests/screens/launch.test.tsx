@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import * as openingStatus from '@/lib/museum-time/opening-status';
+
+import { FakeDevice } from '../fakes/fake-device';
+import { perform, press, renderApp } from '../support/render-app';
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a first launch without a connection explains itself, and a retry opens Home', async () => {
+  const device = new FakeDevice();
+  device.server.network = 'offline';
+  await renderApp('/', device);
+  expect(screen.getByText('Connect to get started')).toBeVisible();
+
+  device.server.network = 'online';
+  await press('Try again');
+
+  expect(screen.getByText('Open today, 10:00 – 18:00')).toBeVisible();
+});
+
+test('cached screens render while every request hangs', async () => {
+  const app = await renderApp();
+  app.server.delayMs = Infinity;
+
+  await app.restart('/tours');
+
+  expect(screen.getByRole('button', { name: /^Harbour Stories/ })).toBeVisible();
+});
+
+test('offline, a screen shows the last sync time', async () => {
+  const { device } = await renderApp('/tours');
+
+  await perform(() => device.setOnline(false), 5 * 60_000);
+
+  expect(screen.getByText('Offline · last updated today, 11:00')).toBeVisible();
+});
+
+test('a rendering error is reported, and the visitor sees no technical text', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  const error = new Error('Technical text');
+  jest.spyOn(openingStatus, 'getOpeningStatus').mockImplementation(() => {
+    throw error;
+  });
+
+  const { device } = await renderApp();
+
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+  expect(screen.queryByText(/Technical text/)).toBeNull();
+  expect(device.reportError).toHaveBeenCalledWith(error);
+});
