@@ -9,10 +9,12 @@ import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.server.databases import create_database, drop_database, get_database_url
+from dev.server.mailer import create_development_mailer
 from dev.server.seed import seed_empty_database
+from dev.server.settings import build_development_settings
 from sotto.app import create_app
+from sotto.assistant.factory import create_knowledge_service
 from sotto.database import migrate_database
-from sotto.settings import Settings
 
 DEFAULT_MEDIA_DIRECTORY = Path(__file__).parents[1] / ".data" / "media"
 # The preview runs on another port. Phones send no Origin, so production needs no CORS.
@@ -28,14 +30,14 @@ def serve_sample_museum(
     host: Annotated[str, typer.Option(envvar="HOST")] = "0.0.0.0",
     port: Annotated[int, typer.Option(envvar="PORT")] = 8000,
 ) -> None:
-    settings = Settings(
+    settings = build_development_settings(
         database_url=get_database_url(database_name),
         media_directory=Path(os.environ.get("MEDIA_DIRECTORY", DEFAULT_MEDIA_DIRECTORY)),
     )
     if reset:
         drop_database(settings.database_url)
     create_database(settings.database_url)
-    app = create_app(settings)
+    app = create_app(settings, create_development_mailer(settings), create_knowledge_service(settings))
     migrate_database(app.state.database.engine)
     with app.state.database.session_factory.begin() as session:
         seed_empty_database(session, settings.media_directory)

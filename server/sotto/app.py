@@ -3,20 +3,27 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from sotto.accounts.router import router as accounts_router
+from sotto.admin.app import mount_admin
+from sotto.assistant.knowledge_service import KnowledgeService
+from sotto.assistant.router import router as assistant_router
+from sotto.comments.router import router as comments_router
 from sotto.database import Database
 from sotto.errors import ErrorResponse, register_error_handlers
 from sotto.health.router import router as health_router
+from sotto.mail.mailer import Mailer
 from sotto.media.models import MEDIA_URL_PREFIX
 from sotto.media.static_files import ImmutableStaticFiles
 from sotto.settings import Settings
 from sotto.sync.router import router as sync_router
 from sotto.sync.service import SyncBodyCache
+from sotto.website.app import mount_website
 
 MAX_REQUEST_BODY_BYTES = 256 * 1024
-API_ROUTERS = [health_router, sync_router]
+API_ROUTERS = [health_router, sync_router, accounts_router, comments_router, assistant_router]
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(settings: Settings, mailer: Mailer, knowledge_service: KnowledgeService) -> FastAPI:
     app = FastAPI(
         title="Sotto",
         version=version("sotto"),
@@ -27,6 +34,8 @@ def create_app(settings: Settings) -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
     app.state.settings = settings
+    app.state.mailer = mailer
+    app.state.knowledge_service = knowledge_service
     app.state.database = Database(settings.database_url)
     app.state.sync_body_cache = SyncBodyCache()
 
@@ -36,4 +45,6 @@ def create_app(settings: Settings) -> FastAPI:
         app.include_router(router)
     settings.media_directory.mkdir(parents=True, exist_ok=True)
     app.mount(MEDIA_URL_PREFIX, ImmutableStaticFiles(directory=settings.media_directory))
+    mount_admin(app)
+    mount_website(app)
     return app

@@ -6,10 +6,12 @@ from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
 from dev.server.databases import create_database, drop_database, get_database_url
+from dev.server.settings import build_development_settings
 from sotto.app import create_app
+from sotto.assistant.factory import create_knowledge_service
 from sotto.database import Database, migrate_database
 from sotto.orm import Base
-from sotto.settings import Settings
+from tests.fake_mailer import FakeMailer
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=25)
 hypothesis_settings.load_profile("seeded")
@@ -28,12 +30,17 @@ def database_url():
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(database_url=database_url, media_directory=tmp_path / "media")
+    return build_development_settings(database_url=database_url, media_directory=tmp_path / "media")
 
 
 @pytest.fixture
-def app(settings):
-    app = create_app(settings)
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def app(settings, mailer):
+    app = create_app(settings, mailer, create_knowledge_service(settings))
     yield app
     with app.state.database.engine.begin() as connection:
         connection.execute(text("SET FOREIGN_KEY_CHECKS = 0"))

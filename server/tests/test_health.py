@@ -1,15 +1,13 @@
-from fastapi.testclient import TestClient
-
-from sotto.app import create_app
+from sotto.database import Database
 
 
 def test_health_is_204_with_a_database(client):
     assert client.get("/health").status_code == 204
 
 
-def test_health_is_503_without_a_database(settings, tmp_path):
+def test_health_is_503_without_a_database(app, client, tmp_path, monkeypatch):
     url = f"mysql+pymysql://root@localhost/sotto?unix_socket={tmp_path}/absent.sock"
-    client = TestClient(create_app(settings.model_copy(update={"database_url": url})))
+    monkeypatch.setattr(app.state.database, "session_factory", Database(url).session_factory)
 
     response = client.get("/health")
 

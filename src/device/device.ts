@@ -1,8 +1,11 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { AudioOutput } from './audio-output';
+import type { Camera } from './camera';
+import type { DatePicker } from './date-picker';
 import type { Display } from './display';
 import type { FileStorage } from './file-storage';
+import type { FloorMap } from './floor-map';
 import type { KeyValueStorage } from './key-value-storage';
 import type { MediaPlayer, VideoPlayer } from './media-player';
 import type { MotionSensor } from './motion-sensor';
@@ -15,10 +18,17 @@ export interface Device {
   audioOutput: AudioOutput;
   audioPlayer: MediaPlayer;
   videoPlayer: VideoPlayer;
+  camera: Camera;
+  datePicker: DatePicker;
+  floorMap: FloorMap;
   display: Display;
   fileStorage: FileStorage;
   keyValueStorage: KeyValueStorage;
+  /** The keychain. On iOS its values outlive an uninstall. */
+  secureStorage: KeyValueStorage;
   motionSensor: MotionSensor;
+  crypto: { generateUuid(): string; hashSha256(text: string): Promise<string> };
+  links: { openUrl(url: string): Promise<unknown>; openSettings(): Promise<void> };
   haptics: { notify(outcome: 'success' | 'warning'): void };
   /** Reports whether the API is reachable. An unknown state counts as reachable. */
   subscribeToConnectivity: Subscribe<boolean>;

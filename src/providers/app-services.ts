@@ -1,6 +1,9 @@
 import type { Device } from '@/device/device';
 import type { Unsubscribe } from '@/device/subscription';
 
+import { loadAccountServices, startAccountServices } from './account-services';
+import { loadAssistantServices } from './assistant-services';
+import { loadCollectionServices, startCollectionServices } from './collection-services';
 import { loadCoreServices, startCoreServices } from './core-services';
 import { loadDownloadServices, startDownloadServices } from './download-services';
 import { loadPlaybackServices, startPlaybackServices } from './playback-services';
@@ -10,13 +13,16 @@ export type AppServices = Awaited<ReturnType<typeof loadAppServices>>;
 /** Builds the app's long-lived objects from storage. It makes no request and sets no timer. */
 export async function loadAppServices(device: Device) {
   const core = await loadCoreServices(device);
-  const playback = await loadPlaybackServices(core);
-  const downloads = await loadDownloadServices({ ...core, ...playback });
-  return {
-    ...core,
-    ...playback,
-    ...downloads,
-  };
+  const [playback, collection, assistant] = await Promise.all([
+    loadPlaybackServices(core),
+    loadCollectionServices(core),
+    loadAssistantServices(core),
+  ]);
+  const [downloads, account] = await Promise.all([
+    loadDownloadServices({ ...core, ...playback }),
+    loadAccountServices({ ...core, ...collection }),
+  ]);
+  return { ...core, ...playback, ...collection, ...assistant, ...downloads, ...account };
 }
 
 /** Starts syncing, downloading and listening to the device. The first screen is already shown. */
@@ -25,6 +31,8 @@ export function startAppServices(services: AppServices): Unsubscribe {
     ...startCoreServices(services),
     ...startPlaybackServices(services),
     ...startDownloadServices(services),
+    ...startCollectionServices(services),
+    ...startAccountServices(services),
   ];
   return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { AudioOutput, AudioOutputState } from '@/device/audio-output';
 import type { Device } from '@/device/device';
 import type { Display } from '@/device/display';
@@ -6,8 +8,12 @@ import type { MotionSample } from '@/device/motion-sensor';
 import type { Subscribe } from '@/device/subscription';
 
 import { API_URL, FakeApiServer } from './fake-api-server';
+import { FakeCamera } from './fake-camera';
+import { FakeDatePicker } from './fake-date-picker';
+import { FakeFloorMap } from './fake-floor-map';
 import { FakeMediaPlayer } from './fake-media-player';
 import { FakeFileStorage, FakeKeyValueStorage } from './fake-storage';
+import { hashText } from '../fixtures/media';
 
 const SAMPLE_INTERVAL_MS = 100;
 const ACCELERATIONS = { raised: { x: 0, y: 1, z: 0 }, lowered: { x: 0, y: 0.6, z: 0.8 } };
@@ -54,6 +60,15 @@ export class FakeDevice implements Device {
   readonly videoPlayer: FakeMediaPlayer;
   readonly fileStorage: FakeFileStorage;
   readonly keyValueStorage: FakeKeyValueStorage;
+  readonly secureStorage: FakeKeyValueStorage;
+  readonly camera = new FakeCamera();
+  readonly datePicker = new FakeDatePicker();
+  readonly floorMap = new FakeFloorMap();
+  readonly crypto = {
+    generateUuid: randomUUID,
+    hashSha256: async (text: string) => hashText(text),
+  };
+  readonly links = { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) };
   readonly audioOutput = new FakeAudioOutput();
   readonly display = new FakeDisplay();
   readonly motionSensor = createEmitter<MotionSample>();
@@ -73,6 +88,7 @@ export class FakeDevice implements Device {
     this.audioPlayer = new FakeMediaPlayer(server);
     this.videoPlayer = new FakeMediaPlayer(server);
     this.fileStorage = new FakeFileStorage(server, new Map(previousDevice?.fileStorage.files));
+    this.secureStorage = new FakeKeyValueStorage(new Map(previousDevice?.secureStorage.values));
     this.keyValueStorage = new FakeKeyValueStorage(new Map(previousDevice?.keyValueStorage.values));
   }
 

@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AxiosError, getAdapter } from 'axios';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
 import type { Device } from '@/device/device';
 import type { MotionSensor } from '@/device/motion-sensor';
 
+import { previewCamera } from './camera';
+import { previewDatePicker } from './date-picker';
 import { previewFileStorage } from './file-storage';
+import { previewFloorMap } from './floor-map';
 import { createPreviewAudioPlayer, createPreviewVideoPlayer } from './media-players';
 import { publishDeviceState, simulatorStore } from './simulator';
 
@@ -57,6 +61,18 @@ export function createPreviewDevice(apiUrl: string): Device {
     },
     fileStorage: previewFileStorage,
     keyValueStorage: AsyncStorage,
+    secureStorage: AsyncStorage,
+    camera: previewCamera,
+    datePicker: previewDatePicker,
+    floorMap: previewFloorMap,
+    crypto: {
+      generateUuid: randomUUID,
+      hashSha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
+    },
+    links: {
+      openUrl: async (url) => window.open(url),
+      openSettings: async () => alert('The panel beside the preview has the phone’s settings.'),
+    },
     motionSensor: previewMotionSensor,
     haptics: { notify: () => {} },
     subscribeToConnectivity(listener) {

@@ -5,11 +5,14 @@ import uvicorn
 from fastapi import FastAPI
 
 from sotto.app import create_app
+from sotto.assistant.factory import create_knowledge_service
 from sotto.cli.startup import connect_database, load_settings
+from sotto.mail.smtp_mailer import SmtpMailer
 
 
 def create_production_app() -> FastAPI:
-    return create_app(load_settings())
+    settings = load_settings()
+    return create_app(settings, SmtpMailer(settings), create_knowledge_service(settings))
 
 
 def serve(

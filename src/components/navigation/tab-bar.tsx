@@ -18,6 +18,8 @@ const MAX_LABEL_SCALE = 1.2;
 export const TABS = [
   { name: 'index', label: commonStrings.tabs.home, icon: 'home' },
   { name: 'tours', label: commonStrings.tabs.tours, icon: 'headset' },
+  { name: 'scan', label: commonStrings.tabs.scan, icon: 'scan' },
+  { name: 'map', label: commonStrings.tabs.map, icon: 'map' },
   { name: 'you', label: commonStrings.tabs.you, icon: 'person' },
 ] as const satisfies { name: string; label: string; icon: IconName }[];
 

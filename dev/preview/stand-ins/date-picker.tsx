@@ -1,0 +1,3 @@
+import type { DatePicker } from '@/device/date-picker';
+
+export const previewDatePicker: DatePicker = {};

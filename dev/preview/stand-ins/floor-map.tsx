@@ -1,0 +1,3 @@
+import type { FloorMap } from '@/device/floor-map';
+
+export const previewFloorMap: FloorMap = {};

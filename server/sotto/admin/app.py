@@ -1,0 +1,5 @@
+from fastapi import FastAPI
+
+
+def mount_admin(app: FastAPI) -> None:
+    pass

@@ -1,0 +1,2 @@
+def create_staff() -> None:
+    raise NotImplementedError

@@ -1,0 +1,2 @@
+def import_artworks() -> None:
+    raise NotImplementedError

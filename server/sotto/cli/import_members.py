@@ -1,0 +1,2 @@
+def import_members() -> None:
+    raise NotImplementedError

@@ -1,0 +1,3 @@
+export function UnlockedWorksRow() {
+  return null;
+}

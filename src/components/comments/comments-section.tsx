@@ -1,0 +1,3 @@
+export function CommentsSection(_props: { artworkId: string }) {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type Camera = Record<never, never>;

@@ -1,0 +1,1 @@
+export type DatePicker = Record<never, never>;

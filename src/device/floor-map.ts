@@ -1,0 +1,1 @@
+export type FloorMap = Record<never, never>;

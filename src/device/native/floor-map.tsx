@@ -1,0 +1,3 @@
+import type { FloorMap } from '../floor-map';
+
+export const nativeFloorMap: FloorMap = {};

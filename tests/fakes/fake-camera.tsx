@@ -1,0 +1,3 @@
+import type { Camera } from '@/device/camera';
+
+export class FakeCamera implements Camera {}

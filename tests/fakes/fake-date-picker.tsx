@@ -1,0 +1,3 @@
+import type { DatePicker } from '@/device/date-picker';
+
+export class FakeDatePicker implements DatePicker {}
