@@ -37,7 +37,9 @@ def serve_sample_museum(
     if reset:
         drop_database(settings.database_url)
     create_database(settings.database_url)
-    app = create_app(settings, create_development_mailer(settings), create_knowledge_service(settings))
+    app = create_app(
+        settings, create_development_mailer(settings), create_knowledge_service(settings)
+    )
     migrate_database(app.state.database.engine)
     with app.state.database.session_factory.begin() as session:
         seed_empty_database(session, settings.media_directory)

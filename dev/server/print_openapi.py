@@ -10,5 +10,14 @@ from dev.server.settings import build_development_settings
 from sotto.app import create_app
 from sotto.assistant.factory import create_knowledge_service
 
-settings = build_development_settings(database_url=DEFAULT_DATABASE_URL, media_directory=Path(gettempdir()))
-print(json.dumps(create_app(settings, create_development_mailer(settings), create_knowledge_service(settings)).openapi(), indent=2))
+settings = build_development_settings(
+    database_url=DEFAULT_DATABASE_URL, media_directory=Path(gettempdir())
+)
+print(
+    json.dumps(
+        create_app(
+            settings, create_development_mailer(settings), create_knowledge_service(settings)
+        ).openapi(),
+        indent=2,
+    )
+)
