@@ -15,7 +15,7 @@ async function fetchTourStops(tourId: string) {
 test('a visitor picks a tour, seeks, moves on, and keeps listening on Home', async ({ phone }) => {
   await phone.openApp();
   await phone.press('Tours', 'tab');
-  await phone.press(/^Harbour Stories, .*Adults$/);
+  await phone.press(/^Adults, Harbour Stories/);
   await phone.press('Start tour');
   await phone.expectPositionToAdvance();
 
@@ -68,7 +68,7 @@ test('a child answers every question and collects every stamp', async ({ phone }
 test('the preview panel raises the phone to the ear', async ({ phone, page }) => {
   await phone.openApp('/panel.html');
   const app = page.frameLocator('iframe');
-  await app.getByRole('button', { name: /^Harbour Stories, .*Adults$/ }).click();
+  await app.getByRole('button', { name: /^Adults, Harbour Stories/ }).click();
   await app.getByRole('button', { name: 'Start tour' }).click();
 
   await page.getByLabel('Raised to the ear').check();

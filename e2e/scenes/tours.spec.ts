@@ -38,7 +38,7 @@ defineScene('tours', async (phone) => {
   await phone.openApp('/tours');
   await phone.press(/^Download Harbour Stories/);
   await expect(phone.findText(/Downloaded/)).toBeVisible();
-  await phone.press(/^Harbour Stories, .*Adults$/);
+  await phone.press(/^Adults, Harbour Stories/);
   await phone.press('Start tour');
   await phone.press('Minimise player');
   await phone.press('Back');

@@ -25,7 +25,7 @@ test('cached screens render while every request hangs', async () => {
 
   await app.restart('/tours');
 
-  expect(screen.getByRole('button', { name: /^Harbour Stories/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Adults, Harbour Stories/ })).toBeVisible();
 });
 
 test('offline, a screen shows the last sync time', async () => {

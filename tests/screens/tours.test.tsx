@@ -8,7 +8,7 @@ import { perform, press, renderApp } from '../support/render-app';
 function listTourTitles() {
   return screen
     .queryAllByRole('button', { name: /\d+ stops?/ })
-    .map((card) => card.props.accessibilityLabel.split(',')[0]);
+    .map((card) => card.props.accessibilityLabel.split(', ')[1]);
 }
 
 async function typeStopNumber(digits: string) {
@@ -34,7 +34,7 @@ describe('Tours', () => {
     await renderApp('/tours');
 
     expect(
-      screen.getByRole('button', { name: 'Harbour Stories, 4 min · 4 stops, Adults' }),
+      screen.getByRole('button', { name: 'Adults, Harbour Stories, 4 min · 4 stops' }),
     ).toBeVisible();
   });
 

@@ -28,20 +28,20 @@ export function CoverCard({ image, badge, title, details, onPress, accessory, st
     <ColorSchemeContext value="dark">
       <View style={style}>
         <Touchable
-          aria-label={`${title}, ${details}, ${badge}`}
+          aria-label={`${badge}, ${title}, ${details}`}
           onPress={onPress}
           style={styles.card}
         >
           <CatalogImage image={image} size="full" isDecorative style={StyleSheet.absoluteFill} />
+          <View style={styles.badge}>
+            <Badge label={badge} />
+          </View>
           <PictureCaption style={accessory ? styles.besideAccessory : undefined}>
             <Text variant="subtitle" numberOfLines={3}>
               {title}
             </Text>
             <Text variant="small">{details}</Text>
           </PictureCaption>
-          <View style={styles.badge}>
-            <Badge label={badge} />
-          </View>
           <View style={[StyleSheet.absoluteFill, styles.outline]} />
         </Touchable>
         {accessory && <View style={styles.accessory}>{accessory}</View>}
@@ -54,7 +54,6 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     minHeight: 208,
-    flexDirection: 'column-reverse',
     justifyContent: 'space-between',
     borderRadius: radii.xl,
     overflow: 'hidden',
