@@ -28,6 +28,14 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
     )
     op.create_table(
+        "filtered_words",
+        sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("text", sa.String(length=100, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_filtered_words")),
+        sa.UniqueConstraint("text", name=op.f("uq_filtered_words_text")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
         "media_assets",
         sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column(
@@ -53,6 +61,25 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
     )
     op.create_table(
+        "memberships",
+        sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum(
+                "NONE", "FRIEND", "PATRON", name="membershiptier", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_no", sa.String(length=40), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint("email", name=op.f("uq_memberships_email")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
         "rate_limit_counters",
         sa.Column("key_hash", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -65,6 +92,47 @@ def upgrade() -> None:
         "rate_limit_counters",
         ["expires_at"],
         unique=False,
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("code_hash", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_codes")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("display_name", sa.String(length=40), nullable=False),
+        sa.Column("password_hash", sa.String(length=255), nullable=True),
+        sa.Column("can_comment", sa.Boolean(), nullable=False),
+        sa.Column("search_history_cleared_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
+        "access_tokens",
+        sa.Column("token_hash", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("is_issued_for_code", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_access_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_access_tokens")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_index(
+        op.f("ix_access_tokens_expires_at"), "access_tokens", ["expires_at"], unique=False
     )
     op.create_table(
         "map_floors",
@@ -99,6 +167,36 @@ def upgrade() -> None:
         sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(["image_id"], ["media_assets.id"], name=op.f("fk_museum_image_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_museum")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
+        "search_entries",
+        sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("query_hash", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("query", sa.String(length=200), nullable=True),
+        sa.Column("changed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_search_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "query_hash", name=op.f("pk_search_entries")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
+        "user_blocks",
+        sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column(
+            "blocked_user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocked_user_id"],
+            ["users.id"],
+            name=op.f("fk_user_blocks_blocked_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_user_id", name=op.f("pk_user_blocks")),
         mysql_charset="utf8mb4",
     )
     op.create_table(
@@ -287,6 +385,60 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
     )
     op.create_table(
+        "comments",
+        sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("artwork_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=True),
+        sa.Column("body", sa.String(length=500), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "VISIBLE", "HIDDEN", "DELETED", name="commentstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artwork_id"], ["artworks.id"], name=op.f("fk_comments_artwork_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_comments_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_index(
+        op.f("ix_comments_artwork_id_created_at"),
+        "comments",
+        ["artwork_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_comments_created_at"), "comments", ["created_at"], unique=False)
+    op.create_index(
+        op.f("ix_comments_user_id_artwork_id_created_at"),
+        "comments",
+        ["user_id", "artwork_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "favourites",
+        sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("artwork_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("is_saved", sa.Boolean(), nullable=False),
+        sa.Column("changed_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artwork_id"],
+            ["artworks.id"],
+            name=op.f("fk_favourites_artwork_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favourites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "artwork_id", name=op.f("pk_favourites")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
         "stops",
         sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column("tour_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
@@ -319,4 +471,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stops")),
         sa.UniqueConstraint("label_number", name=op.f("uq_stops_label_number")),
         mysql_charset="utf8mb4",
+    )
+    op.create_table(
+        "unlocks",
+        sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("artwork_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("code", sa.String(length=12, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("unlocked_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["artwork_id"], ["artworks.id"], name=op.f("fk_unlocks_artwork_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_unlocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "artwork_id", name=op.f("pk_unlocks")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
+        "comment_reports",
+        sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("comment_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "OFFENSIVE", "SPAM", "OTHER", name="reportreason", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_resolved", sa.Boolean(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["comment_id"],
+            ["comments.id"],
+            name=op.f("fk_comment_reports_comment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_comment_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "comment_id", name=op.f("pk_comment_reports")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_index(
+        op.f("ix_comment_reports_is_resolved"), "comment_reports", ["is_resolved"], unique=False
     )
