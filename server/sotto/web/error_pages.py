@@ -1,0 +1,57 @@
+"""HTML counterparts of the API's error responses."""
+
+import logging
+from http import HTTPStatus
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import HTMLResponse
+from sqlalchemy.exc import OperationalError
+from starlette.exceptions import HTTPException
+
+from sotto.errors import SottoError
+from sotto.web.rendering import render_page
+
+logger = logging.getLogger(__name__)
+
+DEFAULT_ERROR_TEXT = ("That did not work", "Go back, check what you entered and try again.")
+ERROR_TEXT_BY_STATUS: dict[int, tuple[str, str]] = {
+    HTTPStatus.FORBIDDEN: ("This page has expired", "Go back, reload the page and try again."),
+    HTTPStatus.NOT_FOUND: ("Page not found", "It may have been deleted, or the link may be wrong."),
+    HTTPStatus.CONFLICT: (
+        "Someone else changed this",
+        "Nothing was saved. Go back, reload the page and try again.",
+    ),
+    HTTPStatus.TOO_MANY_REQUESTS: ("Too many attempts", "Wait a few minutes, then try again."),
+    HTTPStatus.INTERNAL_SERVER_ERROR: ("Something went wrong", "Go back and try again."),
+    HTTPStatus.SERVICE_UNAVAILABLE: ("Temporarily unavailable", "Try again in a moment."),
+}
+
+
+def render_error_page(request: Request, status_code: int) -> HTMLResponse:
+    heading, advice = ERROR_TEXT_BY_STATUS.get(status_code, DEFAULT_ERROR_TEXT)
+    context = {"heading": heading, "advice": advice}
+    return render_page(request, "web/error.html", context, status_code)
+
+
+def register_error_pages(app: FastAPI) -> None:
+    @app.exception_handler(SottoError)
+    @app.exception_handler(HTTPException)
+    async def handle_expected_error(
+        request: Request, error: SottoError | HTTPException
+    ) -> HTMLResponse:
+        return render_error_page(request, error.status_code)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(request: Request, error: Exception) -> HTMLResponse:
+        return render_error_page(request, HTTPStatus.UNPROCESSABLE_ENTITY)
+
+    @app.exception_handler(OperationalError)
+    async def handle_database_error(request: Request, error: OperationalError) -> HTMLResponse:
+        logger.error("Database operation failed: %s", error.orig)
+        return render_error_page(request, HTTPStatus.SERVICE_UNAVAILABLE)
+
+    # Starlette raises the exception again afterwards, so the server still logs it.
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> HTMLResponse:
+        return render_error_page(request, HTTPStatus.INTERNAL_SERVER_ERROR)

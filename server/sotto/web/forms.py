@@ -1,0 +1,40 @@
+"""Reading of submitted forms."""
+
+import re
+from typing import Annotated
+
+from fastapi import Depends, Request
+from starlette.datastructures import ImmutableMultiDict, UploadFile
+
+FormText = ImmutableMultiDict[str, str]
+
+# Control characters other than tab and line feed, and surrogates, which UTF-8 cannot encode.
+# Removing the carriage return also makes lengths agree with the browser's maxlength.
+UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ud800-\udfff]")
+
+
+async def read_form_text(request: Request) -> FormText:
+    """Return the text fields, so that no WTForms field is ever handed a file."""
+    form_data = await request.form(max_files=1)
+    return FormText(
+        [
+            (name, UNSTORABLE_CHARACTERS.sub("", value))
+            for name, value in form_data.multi_items()
+            if isinstance(value, str)
+        ]
+    )
+
+
+async def read_uploaded_file(request: Request) -> UploadFile | None:
+    """Return the upload of the input named "file", or None if no file was chosen."""
+    upload = (await request.form(max_files=1)).get("file")
+    return upload if isinstance(upload, UploadFile) and upload.filename else None
+
+
+FormDependency = Annotated[FormText, Depends(read_form_text)]
+UploadDependency = Annotated[UploadFile | None, Depends(read_uploaded_file)]
+
+
+def strip_text(value: str | None) -> str:
+    """A WTForms filter for text that is stored without its surrounding white space."""
+    return (value or "").strip()
