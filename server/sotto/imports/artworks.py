@@ -1,0 +1,118 @@
+from sqlalchemy import literal_column, select
+from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.orm import Session
+
+from sotto.catalog.codes import generate_artwork_code
+from sotto.catalog.models import LONG_TEXT_LENGTH, SHORT_TEXT_LENGTH, Artwork, CatalogState
+from sotto.imports.errors import RowError
+from sotto.imports.fields import ImportField
+from sotto.imports.importer import Importer, ImportOptions, Record
+
+MAX_BODY_LENGTH = 10_000
+
+ARTWORK_FIELDS = (
+    ImportField(
+        "accession_number",
+        "Accession number",
+        # "ID" and "Object ID" are absent: they are database keys, not what a label shows.
+        (
+            *("accession number", "accession no", "accession num", "accession", "acc no"),
+            *("object number", "object no", "inventory number", "inventory no", "inv no"),
+            *("registration number", "museum number", "main reference number"),
+            *("identification number", "id number", "catalogue number", "catalog number"),
+        ),
+        SHORT_TEXT_LENGTH,
+        is_required=True,
+    ),
+    ImportField(
+        "title",
+        "Title",
+        ("title", "object title", "artwork title", "primary title", "main title", "titles"),
+        LONG_TEXT_LENGTH,
+    ),
+    ImportField(
+        "artist",
+        "Artist",
+        (
+            *("artist", "artists", "artist name", "artist display name", "artist/maker"),
+            *("maker", "makers", "primary maker", "creator", "creators", "attribution"),
+        ),
+        LONG_TEXT_LENGTH,
+    ),
+    ImportField(
+        "year",
+        "Year",
+        (
+            *("display date", "date display", "date text", "object date", "creation date"),
+            *("date created", "date made", "production date", "dated", "year", "date"),
+        ),
+        SHORT_TEXT_LENGTH,
+    ),
+    ImportField(
+        "medium",
+        "Medium",
+        (
+            *("medium", "medium display", "media", "materials and techniques"),
+            *("materials", "material", "technique"),
+        ),
+        LONG_TEXT_LENGTH,
+    ),
+    ImportField(
+        "body",
+        "Text",
+        ("label text", "wall text", "public description", "description", "text", "body"),
+        MAX_BODY_LENGTH,
+        is_multiline=True,
+    ),
+)
+WRITTEN_ATTRIBUTES = (*(field.name for field in ARTWORK_FIELDS), "is_published")
+
+
+class ArtworkImporter(Importer):
+    name = "artworks"
+    fields = ARTWORK_FIELDS
+
+    def get_label(self, attribute_name: str) -> str:
+        return "Published" if attribute_name == "is_published" else super().get_label(attribute_name)
+
+    def build_record(self, values: Record, stored: Record | None, options: ImportOptions) -> Record:
+        if stored is None:
+            if "title" not in values:
+                raise RowError("A new artwork needs a title. Write “Untitled” if it has none.")
+            empty_values = {field.name: "" for field in self.fields}
+            return empty_values | values | {"is_published": options.should_publish}
+        # An app-only work is published from its own page, which checks that it has its pictures.
+        should_publish = options.should_publish and not stored["exclusive"]
+        return stored | values | {"is_published": stored["is_published"] or should_publish}
+
+    def load_records(self, session: Session, for_update: bool) -> list[Record]:
+        columns = (getattr(Artwork, name) for name in WRITTEN_ATTRIBUTES)
+        query = select(Artwork.id, Artwork.qr_code, Artwork.exclusive, *columns).where(
+            Artwork.accession_number.is_not(None)
+        )
+        if for_update:
+            # Every catalogue write locks this row first, so the same order avoids a deadlock.
+            session.execute(select(CatalogState.id).with_for_update())
+            query = query.with_for_update()
+        return [dict(row) for row in session.execute(query).mappings()]
+
+    def insert_records(self, session: Session, records: list[Record]) -> None:
+        session.execute(
+            insert(Artwork),
+            [record | {"qr_code": generate_artwork_code(is_exclusive=False)} for record in records],
+        )
+
+    def update_records(self, session: Session, records: list[Record]) -> None:
+        # PyMySQL batches only INSERT statements. Every `id` exists, so each row is an update.
+        statement = insert(Artwork)
+        assignments = {name: statement.inserted[name] for name in WRITTEN_ATTRIBUTES}
+        session.execute(
+            statement.on_duplicate_key_update(
+                **assignments,
+                updated_at=statement.inserted.updated_at,
+                # An edit form that is open on the artwork detects the import by its version.
+                # The 1 is literal because PyMySQL binds no parameters after the VALUES list.
+                version=Artwork.version + literal_column("1"),
+            ),
+            records,
+        )
