@@ -25,8 +25,6 @@ class Importer(ABC):
     name: str
     # The first field is the key, which matches a row to a stored record.
     fields: tuple[ImportField, ...]
-    # Two records may not share a value of these fields.
-    unique_field_names: tuple[str, ...] = ()
     date_field_name: str | None = None
 
     @property

@@ -108,14 +108,11 @@ class _PlanBuilder:
         self._stored_by_key: dict[str, Record] = {}
         self._stored_by_folded_key: dict[str, Record] = {}
         self._rows_by_folded_key: dict[str, tuple[int, Record]] = {}
-        self._keys_by_unique_value: dict[tuple[str, object], str] = {}
 
     def index_stored_records(self, records: list[Record]) -> None:
         for record in records:
             key = record[self._key_name]
             self._stored_by_key[key] = self._stored_by_folded_key[key.casefold()] = record
-            for name in self._importer.unique_field_names:
-                self._keys_by_unique_value[name, record[name]] = key
 
     def add_row(self, row: Row) -> None:
         values = self._importer.parse_values(self._read_texts(row), self._options)
@@ -126,7 +123,6 @@ class _PlanBuilder:
         stored = self._stored_by_key.get(key) or self._stored_by_folded_key.get(key.casefold())
         key = stored[self._key_name] if stored else key
         record = self._importer.build_record(values | {self._key_name: key}, stored, self._options)
-        self._claim_unique_values(key, record)
         if stored is None:
             self.plan.added.append(PlannedRow(row.number, key, record, []))
         elif differences := self._list_differences(stored, record):
@@ -161,13 +157,6 @@ class _PlanBuilder:
                 "with other details."
             )
         return first_number != row.number
-
-    def _claim_unique_values(self, key: str, record: Record) -> None:
-        for name in self._importer.unique_field_names:
-            owner_key = self._keys_by_unique_value.setdefault((name, record[name]), key)
-            if owner_key != key:
-                label = self._importer.get_label(name)
-                raise RowError(f"{label} “{record[name]}” already belongs to {owner_key}.")
 
     def _list_differences(self, stored: Record, record: Record) -> list[Difference]:
         return [
