@@ -9,7 +9,10 @@ from sotto.imports.artworks import ArtworkImporter
 def import_artworks(
     file: FileArgument,
     should_publish: Annotated[
-        bool, typer.Option("--publish", help="Publish the file's artworks. New ones are otherwise drafts.")
+        bool,
+        typer.Option(
+            "--publish", help="Publish the file's artworks. New ones are otherwise drafts."
+        ),
     ] = False,
     is_dry_run: DryRunOption = False,
     column_assignments: ColumnOption = None,

@@ -1,5 +1,4 @@
-from sqlalchemy import literal_column, select
-from sqlalchemy.dialects.mysql import insert
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sotto.catalog.codes import generate_artwork_code
@@ -65,15 +64,17 @@ ARTWORK_FIELDS = (
         is_multiline=True,
     ),
 )
-WRITTEN_ATTRIBUTES = (*(field.name for field in ARTWORK_FIELDS), "is_published")
 
 
 class ArtworkImporter(Importer):
     name = "artworks"
+    model = Artwork
     fields = ARTWORK_FIELDS
 
     def get_label(self, attribute_name: str) -> str:
-        return "Published" if attribute_name == "is_published" else super().get_label(attribute_name)
+        return (
+            "Published" if attribute_name == "is_published" else super().get_label(attribute_name)
+        )
 
     def build_record(self, values: Record, stored: Record | None, options: ImportOptions) -> Record:
         if stored is None:
@@ -86,10 +87,10 @@ class ArtworkImporter(Importer):
         return stored | values | {"is_published": stored["is_published"] or should_publish}
 
     def load_records(self, session: Session, for_update: bool) -> list[Record]:
-        columns = (getattr(Artwork, name) for name in WRITTEN_ATTRIBUTES)
-        query = select(Artwork.id, Artwork.qr_code, Artwork.exclusive, *columns).where(
-            Artwork.accession_number.is_not(None)
-        )
+        columns = (getattr(Artwork, field.name) for field in self.fields)
+        query = select(
+            Artwork.id, Artwork.qr_code, Artwork.exclusive, Artwork.is_published, *columns
+        ).where(Artwork.accession_number.is_not(None))
         if for_update:
             # Every catalogue write locks this row first, so the same order avoids a deadlock.
             session.execute(select(CatalogState.id).with_for_update())
@@ -97,22 +98,7 @@ class ArtworkImporter(Importer):
         return [dict(row) for row in session.execute(query).mappings()]
 
     def insert_records(self, session: Session, records: list[Record]) -> None:
-        session.execute(
-            insert(Artwork),
+        super().insert_records(
+            session,
             [record | {"qr_code": generate_artwork_code(is_exclusive=False)} for record in records],
-        )
-
-    def update_records(self, session: Session, records: list[Record]) -> None:
-        # PyMySQL batches only INSERT statements. Every `id` exists, so each row is an update.
-        statement = insert(Artwork)
-        assignments = {name: statement.inserted[name] for name in WRITTEN_ATTRIBUTES}
-        session.execute(
-            statement.on_duplicate_key_update(
-                **assignments,
-                updated_at=statement.inserted.updated_at,
-                # An edit form that is open on the artwork detects the import by its version.
-                # The 1 is literal because PyMySQL binds no parameters after the VALUES list.
-                version=Artwork.version + literal_column("1"),
-            ),
-            records,
         )

@@ -4,10 +4,13 @@ from abc import ABC, abstractmethod
 from dataclasses import dataclass
 from typing import Any
 
+from sqlalchemy import text
+from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from sotto.imports.dates import DateOrder
 from sotto.imports.fields import ColumnMapping, ImportField
+from sotto.orm import Base
 
 # Values by the name of the model's attribute.
 Record = dict[str, Any]
@@ -23,6 +26,7 @@ class ImportOptions:
 class Importer(ABC):
     # The plural noun, used in URLs and messages.
     name: str
+    model: type[Base]
     # The first field is the key, which matches a row to a stored record.
     fields: tuple[ImportField, ...]
     date_field_name: str | None = None
@@ -46,8 +50,17 @@ class Importer(ABC):
     def load_records(self, session: Session, for_update: bool) -> list[Record]:
         """Return every stored record that has a key."""
 
-    @abstractmethod
-    def insert_records(self, session: Session, records: list[Record]) -> None: ...
+    def insert_records(self, session: Session, records: list[Record]) -> None:
+        # Without `render_nulls`, each change between NULL and a value starts a new statement.
+        session.execute(insert(self.model).execution_options(render_nulls=True), records)
 
-    @abstractmethod
-    def update_records(self, session: Session, records: list[Record]) -> None: ...
+    def update_records(self, session: Session, records: list[Record]) -> None:
+        # PyMySQL batches only INSERT statements. Every `id` exists, so each row is an update.
+        statement = insert(self.model).execution_options(render_nulls=True)
+        assignments = {name: statement.inserted[name] for name in (*records[0], "updated_at")}
+        del assignments["id"]
+        # An open edit form detects the import by the record's version.
+        next_version = text(f"{self.model.__tablename__}.version + 1")
+        session.execute(
+            statement.on_duplicate_key_update(**assignments, version=next_version), records
+        )

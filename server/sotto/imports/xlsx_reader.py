@@ -54,7 +54,9 @@ def read_xlsx_table(content: bytes, fields: Sequence[ImportField]) -> Table:
         ) from error
     # A worksheet omits the empty cells at the end of a row, and its cells cannot shift.
     column_count = len(table.headers)
-    rows = [Row(number, (cells + [""] * column_count)[:column_count]) for number, cells in table.rows]
+    rows = [
+        Row(number, (cells + [""] * column_count)[:column_count]) for number, cells in table.rows
+    ]
     return Table(table.headers, rows, sheet.title)
 
 

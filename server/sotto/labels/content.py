@@ -62,11 +62,15 @@ class LabelCatalog:
     def _list_exhibition_subjects(self, exhibition: Exhibition) -> list[Artwork | Stop]:
         if exhibition not in self._records.exhibitions:
             return []
-        tours = [tour for tour in self._records.stops_by_tour if tour.exhibition_id == exhibition.id]
+        tours = [
+            tour for tour in self._records.stops_by_tour if tour.exhibition_id == exhibition.id
+        ]
         tours.sort(key=lambda tour: (tour.audience == Audience.CHILD, tour.title))
         artworks = [work for work in self._records.artworks if work.exhibition_id == exhibition.id]
         artworks.sort(key=lambda artwork: artwork.title.casefold())
-        return [subject for tour in tours for subject in self._list_tour_subjects(tour)] + [*artworks]
+        return [subject for tour in tours for subject in self._list_tour_subjects(tour)] + [
+            *artworks
+        ]
 
     def _build_labels(self, subjects: Iterable[Artwork | Stop]) -> list[Label]:
         return [
@@ -95,7 +99,7 @@ class LabelCatalog:
 def _build_exclusive_label(artwork: Artwork) -> Label:
     return Label(
         heading="Only in the app",
-        title="An artwork is hidden here",
+        title="A hidden artwork",
         details="Scan the code to unlock it. It stays on your phone after your visit.",
         code=artwork.qr_code,
         is_exclusive=True,
@@ -104,7 +108,9 @@ def _build_exclusive_label(artwork: Artwork) -> Label:
 
 
 def _build_stop_label(stop: Stop) -> Label:
-    return Label(heading=stop.tour.title, title=stop.title, stop_numbers=(_build_stop_number(stop),))
+    return Label(
+        heading=stop.tour.title, title=stop.title, stop_numbers=(_build_stop_number(stop),)
+    )
 
 
 def _build_stop_number(stop: Stop) -> StopNumber:

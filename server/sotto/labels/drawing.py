@@ -39,12 +39,13 @@ TEXT_WIDTH = PANEL_LEFT - PADDING - 6 * mm
 TEXT_TOP = LABEL_HEIGHT - PADDING - 3 * mm
 TEXT_GAP = 1.6 * mm
 BADGE_HEIGHT = 9 * mm
-QR_SIZE = 34 * mm
+QR_SIZE = 35 * mm
 CODE_GROUP_LENGTH = 4
 
 HEADING_STYLE = TextStyle(BOLD_FONT, 13, 9, INK)
 TITLE_STYLE = TextStyle(SERIF_FONT, 24, 9, INK)
 DETAILS_STYLE = TextStyle(SANS_FONT, 10.5, 8, SECONDARY_INK)
+INSTRUCTION_STYLE = TextStyle(SANS_FONT, 8.5, 8.5, SECONDARY_INK)
 NOTE_STYLE = TextStyle(SANS_FONT, 7.5, 6, SECONDARY_INK)
 
 
@@ -81,10 +82,12 @@ def draw_text_block(canvas: Canvas, block: TextBlock, left: float, top: float) -
 def _draw_text(canvas: Canvas, label: Label, bottom: float) -> None:
     heading = fit_text(label.heading, HEADING_STYLE, TEXT_WIDTH, 9 * mm)
     details = fit_text(label.details, DETAILS_STYLE, TEXT_WIDTH, 11 * mm)
-    title_height = TEXT_TOP - bottom - heading.height - details.height - 2 * TEXT_GAP
-    title = fit_text(label.title, TITLE_STYLE, TEXT_WIDTH, title_height)
+    accession_number = fit_line(label.accession_number, NOTE_STYLE, TEXT_WIDTH)
+    other_blocks = (heading, details, accession_number)
+    used_height = sum(block.height + TEXT_GAP for block in other_blocks if block.lines)
+    title = fit_text(label.title, TITLE_STYLE, TEXT_WIDTH, TEXT_TOP - bottom - used_height)
     top = TEXT_TOP
-    for block in (heading, title, details):
+    for block in (heading, title, details, accession_number):
         if block.lines:
             draw_text_block(canvas, block, PADDING, top)
             top -= block.height + TEXT_GAP
@@ -134,8 +137,8 @@ def _draw_headphones(canvas: Canvas, x: float, y: float, radius: float) -> None:
 
 def _draw_stop_panel(canvas: Canvas, stop_number: StopNumber) -> None:
     _draw_headphones(canvas, PANEL_CENTER, 56 * mm, 5.5 * mm)
-    _draw_panel_line(canvas, str(stop_number.number), TextStyle(BOLD_FONT, 48, 12, INK), 31 * mm)
-    _draw_panel_line(canvas, stop_number.caption, TextStyle(BOLD_FONT, 10, 10, BRONZE), 23 * mm)
+    _draw_panel_line(canvas, str(stop_number.number), TextStyle(BOLD_FONT, 48, 12, INK), 30 * mm)
+    _draw_panel_line(canvas, stop_number.caption, TextStyle(BOLD_FONT, 10, 10, BRONZE), 21 * mm)
     _draw_instruction(canvas, "Type this number on the", "keypad in the Sotto app")
 
 
@@ -143,15 +146,14 @@ def _draw_code_panel(canvas: Canvas, label: Label, code: str) -> None:
     qr_bottom = LABEL_HEIGHT - PADDING - QR_SIZE
     _draw_qr_code(canvas, QR_PAYLOAD_PREFIX + code, PANEL_CENTER - QR_SIZE / 2, qr_bottom)
     grouped_code = " ".join(wrap(code, CODE_GROUP_LENGTH))
-    _draw_panel_line(canvas, grouped_code, TextStyle(BOLD_FONT, 16, 9, INK), 23 * mm)
-    first_line = "Unlock with the Sotto app:" if label.is_exclusive else "Open in the Sotto app:"
+    _draw_panel_line(canvas, grouped_code, TextStyle(BOLD_FONT, 16, 9, INK), 21 * mm)
+    first_line = "Unlock in the Sotto app:" if label.is_exclusive else "Open in the Sotto app:"
     _draw_instruction(canvas, first_line, "scan, or type this code")
-    _draw_panel_line(canvas, label.accession_number, NOTE_STYLE, PADDING)
 
 
 def _draw_instruction(canvas: Canvas, first_line: str, second_line: str) -> None:
-    _draw_panel_line(canvas, first_line, NOTE_STYLE, 17.5 * mm)
-    _draw_panel_line(canvas, second_line, NOTE_STYLE, 14 * mm)
+    _draw_panel_line(canvas, first_line, INSTRUCTION_STYLE, PADDING + 4.5 * mm)
+    _draw_panel_line(canvas, second_line, INSTRUCTION_STYLE, PADDING + 0.5 * mm)
 
 
 def _draw_panel_line(canvas: Canvas, text: str, style: TextStyle, baseline: float) -> None:
