@@ -1,5 +1,42 @@
-from fastapi import FastAPI
+from datetime import timedelta
+
+from fastapi import FastAPI, Response
+from starlette.middleware import Middleware
+
+from sotto.admin import dashboard
+from sotto.admin.sections import faq, imports, labels, memberships, moderation
+from sotto.admin.staff import accounts, sign_in
+from sotto.admin.staff.middleware import RequireStaffMiddleware
+from sotto.web.app import mount_web_app
+from sotto.web.rendering import redirect_to
+
+MAX_STAFF_BODY_BYTES = 1024**3
+
+# Navigation entries and dashboard items appear in this order.
+SECTIONS = [
+    moderation.section,
+    memberships.section,
+    faq.section,
+    imports.section,
+    labels.section,
+    accounts.section,
+]
 
 
 def mount_admin(app: FastAPI) -> None:
-    pass
+    # The mount matches only addresses that continue with a slash.
+    @app.get("/admin", include_in_schema=False)
+    async def open_dashboard() -> Response:
+        return redirect_to("/admin/")
+
+    admin_app = mount_web_app(
+        app,
+        "/admin",
+        cookie_name="sotto_staff",
+        cookie_lifetime=timedelta(days=14),
+        middleware=[Middleware(RequireStaffMiddleware, max_body_bytes=MAX_STAFF_BODY_BYTES)],
+        static_packages=["sotto.admin"],
+    )
+    admin_app.state.admin_sections = SECTIONS
+    for router in (sign_in.router, dashboard.router, *(section.router for section in SECTIONS)):
+        admin_app.include_router(router)

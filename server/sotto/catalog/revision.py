@@ -26,6 +26,15 @@ def renew_revision(session: Session) -> None:
     session.connection().execute(upsert.on_duplicate_key_update(revision=revision))
 
 
+def lock_catalog(session: Session) -> None:
+    """Wait for every other catalogue writer, and block them until this transaction ends.
+
+    Call it before the transaction's first read, which then sees all that they committed.
+    """
+    upsert = insert(CatalogState).values(id=1, revision=EMPTY_CATALOG_REVISION)
+    session.connection().execute(upsert.on_duplicate_key_update(id=1))
+
+
 @event.listens_for(Session, "before_flush")
 def renew_revision_on_flush(session: Session, *_: object) -> None:
     changed_records = chain(session.new, session.dirty, session.deleted)

@@ -1,2 +1,38 @@
-def create_staff() -> None:
-    raise NotImplementedError
+import sys
+from typing import Annotated
+
+import typer
+from email_validator import EmailNotValidError, validate_email
+
+from sotto.admin.staff.service import change_password, create_account, find_account
+from sotto.cli.startup import connect_database, load_settings
+from sotto.passwords import InvalidPasswordError
+
+
+def create_staff(
+    email: Annotated[str, typer.Argument(help="The address that this person signs in with.")],
+    reset_password: Annotated[
+        bool, typer.Option("--reset-password", help="Give an existing account a new password.")
+    ] = False,
+) -> None:
+    """Create a back-office account. Asks for its password."""
+    try:
+        validate_email(email, check_deliverability=False)
+    except EmailNotValidError as error:
+        sys.exit(f"{email!r} is not an email address. {error}")
+    database = connect_database(load_settings().database_url)
+    with database.session_factory.begin() as session:
+        account = find_account(session, email)
+        if account and not reset_password:
+            sys.exit(f"{email} already has an account. Add --reset-password to set a new password.")
+        if reset_password and not account:
+            sys.exit(f"{email} has no account. Omit --reset-password to create one.")
+        password = typer.prompt("Password", hide_input=True, confirmation_prompt=True)
+        try:
+            if account:
+                change_password(session, account, password)
+            else:
+                create_account(session, email, password)
+        except InvalidPasswordError as error:
+            sys.exit(error.message)
+    print(f"{email} can now sign in at /admin.")

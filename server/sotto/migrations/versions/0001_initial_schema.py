@@ -106,6 +106,16 @@ def upgrade() -> None:
         op.f("ix_sign_in_codes_expires_at"), "sign_in_codes", ["expires_at"], unique=False
     )
     op.create_table(
+        "staff_accounts",
+        sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("password_hash", sa.String(length=255), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_accounts")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_accounts_email")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column("email", sa.String(length=254, collation="utf8mb4_0900_bin"), nullable=False),
@@ -179,6 +189,20 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_search_entries_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "query_hash", name=op.f("pk_search_entries")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
+        "staff_sessions",
+        sa.Column("token_hash", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("account_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("expires_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["staff_accounts.id"],
+            name=op.f("fk_staff_sessions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_staff_sessions")),
         mysql_charset="utf8mb4",
     )
     op.create_table(

@@ -1,0 +1,48 @@
+from collections.abc import Callable, Sequence
+
+from wtforms import Field, Form, StringField, TextAreaField
+from wtforms.validators import DataRequired, ValidationError
+
+from sotto.catalog.models import SHORT_TEXT_LENGTH
+from sotto.web.forms import strip_text
+
+# A TEXT column holds 65,535 bytes, and a character takes up to four.
+MAX_PROSE_LENGTH = 16_000
+
+Validator = Callable[[Form, Field], None]
+
+
+def define_text_field(
+    label: str,
+    max_length: int = SHORT_TEXT_LENGTH,
+    *,
+    is_required: bool = False,
+    is_nullable: bool = False,
+    row_count: int = 1,
+    description: str = "",
+    validators: Sequence[Validator] = (),
+) -> Field:
+    """Define a field of trimmed text. With `is_nullable`, empty text becomes None."""
+
+    # WTForms' Length sets maxlength, with which a browser cuts pasted text without a word.
+    def validate_length(form: Form, field: Field) -> None:
+        length = len(field.data or "")
+        if length > max_length:
+            raise ValidationError(f"Use at most {max_length:,} characters. This has {length:,}.")
+
+    def clean_text(value: str | None) -> str | None:
+        return strip_text(value) or (None if is_nullable else "")
+
+    required_validators = [DataRequired("Fill in this field.")] if is_required else []
+    field_class = TextAreaField if row_count > 1 else StringField
+    return field_class(
+        label,
+        [*required_validators, validate_length, *validators],
+        filters=[clean_text],
+        description=description,
+        render_kw={"rows": row_count} if row_count > 1 else None,
+    )
+
+
+def define_prose_field(label: str, description: str = "") -> Field:
+    return define_text_field(label, MAX_PROSE_LENGTH, row_count=7, description=description)

@@ -1,0 +1,3 @@
+from sotto.admin.section import Section
+
+section = Section()

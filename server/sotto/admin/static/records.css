@@ -1,0 +1,135 @@
+.search-form {
+  position: relative;
+  flex: 0 1 300px;
+}
+
+.search-form .icon {
+  position: absolute;
+  top: 12px;
+  left: 14px;
+  color: var(--secondary-text);
+}
+
+.search-form input {
+  padding-left: 42px;
+  border-radius: 999px;
+}
+
+.thumbnail {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 52px;
+  height: 52px;
+  border-radius: 10px;
+  background: var(--surface);
+  color: var(--accent);
+  object-fit: cover;
+}
+
+.record-table tbody tr {
+  position: relative;
+}
+
+.record-table tbody tr:hover {
+  background: var(--ground);
+}
+
+.record-table td {
+  padding-block: 10px;
+}
+
+.record-table td:first-child {
+  width: 46%;
+}
+
+.record-table td.detail {
+  color: var(--secondary-text);
+}
+
+.record-link {
+  display: flex;
+  align-items: center;
+  gap: 14px;
+  color: inherit;
+  text-decoration: none;
+}
+
+.record-link strong {
+  font-size: 1rem;
+  font-weight: 500;
+}
+
+/* The whole row is the link's target. */
+.record-table .record-link::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+.row-actions {
+  text-align: right;
+}
+
+.link-list {
+  padding: 0;
+  list-style: none;
+}
+
+.link-list li + li {
+  border-top: 1px solid var(--border);
+}
+
+.link-list a {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-content: center;
+  align-items: center;
+  gap: 0 12px;
+  min-height: var(--target);
+  padding: 8px 0;
+  color: inherit;
+  text-decoration: none;
+}
+
+.link-list a:hover {
+  color: var(--accent);
+}
+
+.link-list .icon {
+  grid-area: 1 / 2 / span 2;
+  width: 16px;
+  color: var(--secondary-text);
+}
+
+.record-form {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) 280px;
+  align-items: start;
+  gap: 20px;
+}
+
+.record-sidebar {
+  position: sticky;
+  top: 20px;
+}
+
+.record-sidebar .card {
+  padding: 20px;
+}
+
+.record-actions {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(180px, 1fr));
+  gap: 8px;
+}
+
+@media (width < 1100px) {
+  .record-form {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .record-table .detail ~ .detail {
+    display: none;
+  }
+}

@@ -1,0 +1,90 @@
+{# Import these "with context". #}
+{% from "web/macros.html" import render_csrf_input, render_icon with context %}
+
+{% macro render_breadcrumb(label, url) %}
+<a class="breadcrumb" href="{{ url }}">{{ render_icon("chevron-back") }} <span>{{ label }}</span></a>
+{% endmacro %}
+
+{# Sets the `q` parameter, and keeps the others except `page`. #}
+{% macro render_search_form(label) %}
+<form class="search-form" role="search">
+  {% for name, value in request.query_params.items() if name not in ("q", "page") %}
+  <input type="hidden" name="{{ name }}" value="{{ value }}">
+  {% endfor %}
+  {{ render_icon("search") }}
+  <input type="search" name="q" value="{{ request.query_params.get('q', '') }}" maxlength="200"
+    aria-label="{{ label }}" placeholder="{{ label }}">
+</form>
+{% endmacro %}
+
+{# Sets the `filter` parameter. `tabs` holds (value, label) pairs, of which the first is the default. #}
+{% macro render_filter_tabs(tabs) %}
+{% set current_value = request.query_params.get("filter", tabs[0][0]) %}
+<nav class="tabs" aria-label="Filter">
+  {% for value, label in tabs %}
+  <a href="?{{ dict(request.query_params, filter=value, page=1) | urlencode }}"
+    {% if value == current_value %}aria-current="true"{% endif %}>{{ label }}</a>
+  {% endfor %}
+</nav>
+{% endmacro %}
+
+{% macro render_pagination(page) %}
+<nav class="cluster spread" aria-label="Pages">
+  <p class="hint">
+    {{ "{:,}".format(page.total_count) }} in total
+    {% if page.page_count > 1 %}· Page {{ page.number }} of {{ "{:,}".format(page.page_count) }}{% endif %}
+  </p>
+  <div class="cluster">
+    {% if page.number > 1 %}
+    <a class="button" href="?{{ dict(request.query_params, page=page.number - 1) | urlencode }}">
+      {{ render_icon("chevron-back") }} Previous
+    </a>
+    {% endif %}
+    {% if page.number < page.page_count %}
+    <a class="button" href="?{{ dict(request.query_params, page=page.number + 1) | urlencode }}">
+      Next {{ render_icon("chevron-forward") }}
+    </a>
+    {% endif %}
+  </div>
+</nav>
+{% endmacro %}
+
+{# A button that posts `fields` to `url`, after asking `confirmation` if it is given. #}
+{% macro render_post_button(label, url, style="", confirmation=none, fields={}) %}
+<form method="post" action="{{ url }}" {% if confirmation %}data-confirmation="{{ confirmation }}"{% endif %}>
+  {{ render_csrf_input() }}
+  {% for name, value in fields.items() %}
+  <input type="hidden" name="{{ name }}" value="{{ value }}">
+  {% endfor %}
+  <button class="button {{ style }}">{{ label }}</button>
+</form>
+{% endmacro %}
+
+{% macro render_thumbnail(image, icon_name) %}
+{% if image %}
+<img class="thumbnail" src="{{ image.thumbnail_url }}" alt="" loading="lazy">
+{% else %}
+<span class="thumbnail">{{ render_icon(icon_name) }}</span>
+{% endif %}
+{% endmacro %}
+
+{% macro render_status_badge(is_published, is_incomplete=false) %}
+{% if not is_published %}<span class="badge">Draft</span>
+{% elif is_incomplete %}<span class="badge warning">Incomplete</span>
+{% else %}<span class="badge success">Published</span>
+{% endif %}
+{% endmacro %}
+
+{% macro render_link_list(links) %}
+<ul class="link-list">
+  {% for link in links %}
+  <li>
+    <a href="{{ link.url }}">
+      <span class="truncated">{{ link.label }}</span>
+      {% if link.detail %}<span class="hint truncated">{{ link.detail }}</span>{% endif %}
+      {{ render_icon("chevron-forward") }}
+    </a>
+  </li>
+  {% endfor %}
+</ul>
+{% endmacro %}
