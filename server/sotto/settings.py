@@ -1,14 +1,61 @@
 """Configuration, read from environment variables of the same name in upper case."""
 
+from enum import StrEnum
 from pathlib import Path
+from typing import Annotated
 
-from pydantic_settings import BaseSettings
+from pydantic import Field, NameEmail, SecretStr, ValidationInfo, field_validator
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_KEY_LENGTH = 32
+MIN_SECRET_KEY_DISTINCT_CHARACTERS = 8
+PLACEHOLDER_FRAGMENTS = ("changeme", "changethis", "example", "placeholder", "replace", "secret")
+
+
+class SmtpSecurity(StrEnum):
+    STARTTLS = "starttls"
+    TLS = "tls"
+    NONE = "none"
 
 
 class Settings(BaseSettings):
-    database_url: str
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: Annotated[str, Field(repr=False)]
     media_directory: Path
-    secret_key: str
+    secret_key: Annotated[str, Field(repr=False)]
+    mail_from: NameEmail
     smtp_host: str
-    mail_from: str
+    smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
+    smtp_security: SmtpSecurity = SmtpSecurity.STARTTLS
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    # Below the app's timeout of 15 s, so that the visitor sees the mail error.
+    smtp_timeout_sec: Annotated[float, Field(gt=0)] = 10
     knowledge_service_url: str | None = None
+
+    @field_validator("secret_key")
+    @classmethod
+    def validate_secret_key(cls, secret_key: str) -> str:
+        letters = "".join(filter(str.isalnum, secret_key.lower()))
+        if (
+            len(secret_key) < MIN_SECRET_KEY_LENGTH
+            or len(set(secret_key)) < MIN_SECRET_KEY_DISTINCT_CHARACTERS
+            or any(fragment in letters for fragment in PLACEHOLDER_FRAGMENTS)
+        ):
+            raise ValueError(
+                f"must be at least {MIN_SECRET_KEY_LENGTH} random characters, "
+                "such as the output of `openssl rand -hex 32`"
+            )
+        return secret_key
+
+    @field_validator("smtp_password")
+    @classmethod
+    def validate_smtp_password(
+        cls, password: SecretStr | None, info: ValidationInfo
+    ) -> SecretStr | None:
+        if (password is None) != (info.data.get("smtp_username") is None):
+            raise ValueError("must be set together with SMTP_USERNAME")
+        if password is not None and info.data.get("smtp_security") == SmtpSecurity.NONE:
+            raise ValueError("would be sent unencrypted, because SMTP_SECURITY is none")
+        return password

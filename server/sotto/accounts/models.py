@@ -5,7 +5,6 @@ from typing import Any
 from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
-from sotto.catalog.codes import EXCLUSIVE_CODE_LENGTH
 from sotto.catalog.models import Artwork
 from sotto.email_addresses import MAX_EMAIL_LENGTH
 from sotto.orm import Base, define_exact_string, generate_id, get_utc_now
@@ -35,7 +34,6 @@ class User(Base):
     display_name: Mapped[str] = mapped_column(String(MAX_DISPLAY_NAME_LENGTH))
     password_hash: Mapped[str | None] = mapped_column(String(255))
     can_comment: Mapped[bool] = mapped_column(default=True)
-    search_history_cleared_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)
 
 
@@ -118,15 +116,15 @@ class Unlock(UserRecord):
     artwork_id: Mapped[str] = mapped_column(
         ForeignKey(Artwork.id, ondelete="CASCADE"), primary_key=True
     )
-    code: Mapped[str] = mapped_column(define_exact_string(EXCLUSIVE_CODE_LENGTH))
     unlocked_at: Mapped[datetime]
 
 
 class SearchEntry(UserRecord):
-    """The latest change to one query. A deletion has no `query`, so that its text is gone."""
+    """The latest change to one query. A deletion stays, so that an older entry cannot undo it."""
 
     __tablename__ = "search_entries"
 
     query_hash: Mapped[str] = mapped_column(define_exact_string(), primary_key=True)
-    query: Mapped[str | None] = mapped_column(String(MAX_SEARCH_QUERY_LENGTH))
+    query: Mapped[str] = mapped_column(String(MAX_SEARCH_QUERY_LENGTH))
+    is_deleted: Mapped[bool]
     changed_at: Mapped[datetime]

@@ -6,11 +6,12 @@ from datetime import timedelta
 from hashlib import sha256
 from http import HTTPStatus
 
-from sqlalchemy import case, delete, select
+from sqlalchemy import case, delete, select, update
 from sqlalchemy.dialects.mysql import insert
 
 from sotto.database import Database
 from sotto.errors import SottoError
+from sotto.expired_rows import delete_expired_rows
 from sotto.orm import get_utc_now
 from sotto.rate_limits.models import RateLimitCounter as Counter
 
@@ -46,11 +47,19 @@ class RateLimit:
         with database.engine.begin() as connection:
             connection.execute(upsert)
             counter = connection.execute(select(Counter).filter_by(key_hash=key_hash)).one()
+        if counter.attempt_count == 1:
+            delete_expired_rows(database, Counter.key_hash, Counter.expires_at)
         if counter.attempt_count > self.max_attempts:
             raise RateLimitedError(
                 f"{self.name} allows {self.max_attempts} attempts per {self.window}.",
                 retry_after_sec=math.ceil((counter.expires_at - now).total_seconds()),
             )
+
+    def refund_attempt(self, database: Database, subject: str) -> None:
+        """Uncount one attempt that failed through no fault of `subject`."""
+        refund = update(Counter).values(attempt_count=Counter.attempt_count - 1)
+        with database.engine.begin() as connection:
+            connection.execute(refund.filter_by(key_hash=self._hash_key(subject)))
 
     def reset_attempts(self, database: Database, subject: str) -> None:
         with database.engine.begin() as connection:
