@@ -2,8 +2,10 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import func, select
 
 from sotto.orm import get_utc_now
+from sotto.rate_limits.models import RateLimitCounter
 from sotto.rate_limits.service import RateLimit, RateLimitedError
 
 LIMIT = RateLimit("test", max_attempts=1, window=timedelta(minutes=1))
@@ -28,3 +30,15 @@ def test_new_window_allows_exactly_the_limit_again(database):
 
         with pytest.raises(RateLimitedError):
             LIMIT.record_attempt(database, "ana")
+
+
+def test_new_counter_deletes_only_the_expired_ones(database, session):
+    with time_machine.travel(get_utc_now(), tick=False) as clock:
+        LIMIT.record_attempt(database, "expired")
+        clock.shift(30)
+        LIMIT.record_attempt(database, "current")
+        clock.shift(30)
+
+        LIMIT.record_attempt(database, "new")
+
+    assert session.scalar(select(func.count(RateLimitCounter.key_hash))) == 2

@@ -122,7 +122,6 @@ def upgrade() -> None:
         sa.Column("display_name", sa.String(length=40), nullable=False),
         sa.Column("password_hash", sa.String(length=255), nullable=True),
         sa.Column("can_comment", sa.Boolean(), nullable=False),
-        sa.Column("search_history_cleared_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
@@ -183,7 +182,8 @@ def upgrade() -> None:
         "search_entries",
         sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column("query_hash", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
-        sa.Column("query", sa.String(length=200), nullable=True),
+        sa.Column("query", sa.String(length=200), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
         sa.Column("changed_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_search_entries_user_id"), ondelete="CASCADE"
@@ -500,7 +500,6 @@ def upgrade() -> None:
         "unlocks",
         sa.Column("user_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column("artwork_id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
-        sa.Column("code", sa.String(length=12, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column("unlocked_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
             ["artwork_id"], ["artworks.id"], name=op.f("fk_unlocks_artwork_id"), ondelete="CASCADE"
