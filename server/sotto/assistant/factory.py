@@ -1,6 +1,10 @@
+from sotto.assistant.built_in_service import BuiltInKnowledgeService
+from sotto.assistant.forwarding_service import ForwardingKnowledgeService
 from sotto.assistant.knowledge_service import KnowledgeService
 from sotto.settings import Settings
 
 
 def create_knowledge_service(settings: Settings) -> KnowledgeService:
-    return object()
+    if settings.knowledge_service_url:
+        return ForwardingKnowledgeService(str(settings.knowledge_service_url))
+    return BuiltInKnowledgeService()

@@ -1,0 +1,78 @@
+"""Everything that the assistant knows at one revision, on one museum date."""
+
+from dataclasses import replace
+from datetime import datetime
+from itertools import chain
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from sotto.assistant.knowledge_service import Answer
+from sotto.assistant.language.question import Question, parse_question
+from sotto.assistant.language.spelling import SpellingCorrector
+from sotto.assistant.models import FaqEntry
+from sotto.assistant.topic_index import TopicIndex
+from sotto.assistant.topics.artworks import list_artwork_topics
+from sotto.assistant.topics.content import VisibleContent
+from sotto.assistant.topics.conversation import build_referral, list_conversation_topics
+from sotto.assistant.topics.faq import list_faq_topics
+from sotto.assistant.topics.hours import list_hours_topics
+from sotto.assistant.topics.listings import list_listing_topics
+from sotto.assistant.topics.locations import list_location_topics
+from sotto.assistant.topics.tours import list_tour_topics
+from sotto.sync.catalog_builder import build_catalog
+
+
+class KnowledgeBase:
+    def __init__(self, content: VisibleContent, faq_entries: list[FaqEntry]) -> None:
+        self._content = content
+        visit_topics = [
+            *list_faq_topics(faq_entries),
+            *list_hours_topics(content),
+            *list_location_topics(content),
+            *list_listing_topics(content),
+            *list_tour_topics(content),
+            *list_conversation_topics(content),
+        ]
+        artwork_topics = list_artwork_topics(content)
+        # Artworks have their own index, so that their titles never outnumber other candidates.
+        self._visit_index = TopicIndex(visit_topics)
+        self._artwork_index = TopicIndex(artwork_topics, min_partial_match_term_count=2)
+        self._spelling_corrector = SpellingCorrector(
+            chain.from_iterable(
+                [*topic.phrasings, topic.context] for topic in visit_topics + artwork_topics
+            )
+        )
+
+    def is_current(self, revision: str, now: datetime) -> bool:
+        today = now.astimezone(self._content.zone).date()
+        return (revision, today) == (self._content.revision, self._content.today)
+
+    def answer_question(self, message: str, now: datetime) -> Answer:
+        question = parse_question(
+            message,
+            now.astimezone(self._content.zone),
+            self._spelling_corrector,
+            self._content.dates_by_holiday,
+        )
+        return self._find_answer(question) or replace(
+            build_referral(self._content), is_declined=True
+        )
+
+    def _find_answer(self, question: Question) -> Answer | None:
+        """Prefer the visit topic, unless an artwork or artist explains more of the question."""
+        matches = [
+            match
+            for index in (self._visit_index, self._artwork_index)
+            if (match := index.find_match(question))
+        ]
+        matches.sort(key=lambda match: (match.is_partial, -match.coverage))
+        answers = (match.topic.answer_question(question) for match in matches)
+        return next(filter(None, answers), None)
+
+
+def load_knowledge_base(session: Session, now: datetime) -> KnowledgeBase:
+    faq_entries = session.scalars(
+        select(FaqEntry).where(FaqEntry.is_published).order_by(FaqEntry.id)
+    )
+    return KnowledgeBase(faq_entries=list(faq_entries), content=VisibleContent(build_catalog(session), now))

@@ -1,0 +1,107 @@
+"""Finds the topic of a question. BM25 proposes candidates, and coverage accepts or rejects them.
+
+A BM25 score only ranks: "swimming pool hours" still ranks the opening hours first. Coverage, the
+weighted share of the question's terms that a topic contains, tells whether the topic answers it.
+"""
+
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+
+import bm25s
+
+from sotto.assistant.knowledge_service import Answer
+from sotto.assistant.language.question import Question
+from sotto.assistant.language.terms import extract_terms, select_key_terms, sum_term_weights
+
+CANDIDATE_PHRASING_COUNT = 150
+MIN_COVERAGE = 0.7
+# How much the closest phrasing counts in the ranking, where coverage counts 1.
+PHRASING_SIMILARITY_WEIGHT = 0.4
+
+
+@dataclass(frozen=True)
+class Topic:
+    phrasings: Sequence[str]
+    """Each one names the topic by itself."""
+    context: str
+    """Further words that the answer accounts for, but that do not name the topic."""
+    answer_question: Callable[[Question], Answer | None]
+
+
+@dataclass(frozen=True)
+class Match:
+    topic: Topic
+    coverage: float
+    similarity: float
+    """The similarity of the closest phrasing that the question contains, or 0 if there is none."""
+    phrasing_terms: frozenset[str]
+    all_terms: frozenset[str]
+
+    @property
+    def is_partial(self) -> bool:
+        return self.similarity == 0
+
+
+class TopicIndex:
+    def __init__(self, topics: list[Topic], min_partial_match_term_count: int = 1) -> None:
+        self._min_partial_match_term_count = min_partial_match_term_count
+        self._topics: list[Topic] = []
+        phrasings: list[list[str]] = []
+        for topic in topics:
+            for terms in filter(None, map(extract_terms, topic.phrasings)):
+                self._topics.append(topic)
+                phrasings.append(sorted(terms))
+        self._retriever = bm25s.BM25()
+        if phrasings:
+            self._retriever.index(phrasings, show_progress=False)
+
+    def find_match(self, question: Question) -> Match | None:
+        matches = [_compare_topic(topic, question) for topic in self._retrieve_topics(question)]
+        return max(
+            (match for match in matches if not match.is_partial and match.coverage >= MIN_COVERAGE),
+            key=lambda match: match.coverage + PHRASING_SIMILARITY_WEIGHT * match.similarity,
+            default=None,
+        ) or self._find_partial_match(matches, question)
+
+    def _retrieve_topics(self, question: Question) -> list[Topic]:
+        if not (self._topics and question.terms):
+            return []
+        scores = self._retriever.get_scores(sorted(question.terms))
+        indexes = (-scores).argsort(kind="stable")[:CANDIDATE_PHRASING_COUNT]
+        topics = [self._topics[index] for index in indexes if scores[index] > 0]
+        return list({id(topic): topic for topic in topics}.values())
+
+    def _find_partial_match(self, matches: list[Match], question: Question) -> Match | None:
+        """Without a whole phrasing, accept a topic only if no other contains every key term."""
+        key_terms = select_key_terms(question.terms)
+        if len(key_terms) < self._min_partial_match_term_count:
+            return None
+        complete_matches = [
+            match
+            for match in matches
+            if key_terms <= match.all_terms and key_terms & match.phrasing_terms
+        ]
+        best_matches = [
+            match for match in complete_matches if key_terms <= match.phrasing_terms
+        ] or complete_matches
+        return best_matches[0] if len(best_matches) == 1 else None
+
+
+def _compare_topic(topic: Topic, question: Question) -> Match:
+    phrasings = [terms for terms in map(extract_terms, topic.phrasings) if terms]
+    phrasing_terms = frozenset().union(*phrasings)
+    all_terms = phrasing_terms | extract_terms(topic.context)
+    covered_weight = sum_term_weights(question.terms & all_terms)
+    uncovered_weight = question.sum_uncovered_weights(question.terms - all_terms)
+    similarities = (
+        sum_term_weights(terms & question.terms) / sum_term_weights(terms | question.terms)
+        for terms in phrasings
+        if (select_key_terms(terms) or terms) <= question.terms
+    )
+    return Match(
+        topic=topic,
+        coverage=covered_weight / (covered_weight + uncovered_weight),
+        similarity=max(similarities, default=0),
+        phrasing_terms=phrasing_terms,
+        all_terms=all_terms,
+    )

@@ -1,0 +1,102 @@
+"""Artworks and artists. Works that share a title or a surname share one topic."""
+
+from collections import defaultdict
+from functools import partial
+
+from sotto.assistant.knowledge_service import Answer, build_answer
+from sotto.assistant.language.question import Question
+from sotto.assistant.language.terms import extract_terms
+from sotto.assistant.language.words import split_words
+from sotto.assistant.schemas import LinkedScreen
+from sotto.assistant.topic_index import Topic
+from sotto.assistant.topics.content import VisibleContent
+from sotto.assistant.topics.formatting import build_link, format_excerpt, format_list, join_sentences
+from sotto.sync.schemas import Artwork, MapPin
+
+MAX_LISTED_WORK_COUNT = 4
+ARTWORK_CONTEXT = "artwork artist who where when year medium about whatson hang print poster collection"
+ART_CUE_WORDS = {"by", "who", "about", "work", "works"}
+
+
+def list_artwork_topics(content: VisibleContent) -> list[Topic]:
+    works_by_title: dict[str, list[Artwork]] = defaultdict(list)
+    works_by_name: dict[str, list[Artwork]] = defaultdict(list)
+    for artwork in sorted(content.artworks, key=lambda work: _find_pin(content, work) is None):
+        works_by_title[artwork.title.casefold()].append(artwork)
+        for name in {artwork.artist.casefold(), *artwork.artist.casefold().split()[-1:]} - {""}:
+            works_by_name[name].append(artwork)
+    return [
+        *(_build_topic(content, title, works) for title, works in works_by_title.items()),
+        *(_build_topic(content, name, works) for name, works in works_by_name.items()),
+    ]
+
+
+def _build_topic(content: VisibleContent, name: str, works: list[Artwork]) -> Topic:
+    details = dict.fromkeys(text for work in works for text in (work.artist, work.year, work.medium))
+    return Topic(
+        [name], " ".join([ARTWORK_CONTEXT, *details]), partial(_answer_works, content, name, works)
+    )
+
+
+def _find_pin(content: VisibleContent, artwork: Artwork) -> MapPin | None:
+    if not content.is_on_show(artwork.exhibition_id):
+        return None
+    exhibition = content.current_exhibitions_by_id.get(artwork.exhibition_id or "")
+    return content.pins_by_id.get(artwork.pin_id or (exhibition.pin_id if exhibition else ""))
+
+
+def _is_about_art(question: Question, name: str) -> bool:
+    has_cue = question.terms & extract_terms("artwork artist") or ART_CUE_WORDS & {*question.words}
+    name_words = split_words(name)
+    is_bare_name = set(question.words) <= set(name_words)
+    is_distinctive_name = len(extract_terms(name)) > 2
+    return bool(has_cue) or is_bare_name or is_distinctive_name
+
+
+def _select_closest_works(works: list[Artwork], question: Question) -> list[Artwork]:
+    """Narrow `works` by any artist or year that the question adds."""
+    word_counts = [
+        len({*question.words}.intersection(split_words(f"{work.artist} {work.year}"))) for work in works
+    ]
+    max_word_count = max(word_counts)
+    return [work for work, count in zip(works, word_counts, strict=True) if count == max_word_count]
+
+
+def _answer_works(
+    content: VisibleContent, name: str, works: list[Artwork], question: Question
+) -> Answer | None:
+    # A large collection has a title for almost anything, such as "Swimming Pool".
+    is_full_artist_name = " " in name and name == works[0].artist.casefold()
+    if not (_find_pin(content, works[0]) or is_full_artist_name or _is_about_art(question, name)):
+        return None
+    works = _select_closest_works(works, question)
+    if len(works) == 1:
+        return _describe_work(content, works[0])
+    listed_works = works[:MAX_LISTED_WORK_COUNT]
+    links = [build_link(LinkedScreen.ARTWORK, work.id) for work in listed_works]
+    heading = f"I found {len(works):,} works"
+    if len(works) > len(listed_works):
+        heading += ", including"
+        links.append(build_link(LinkedScreen.SEARCH))
+    return build_answer(format_list(heading, (_format_line(content, work) for work in listed_works)), *links)
+
+
+def _format_credit(artwork: Artwork) -> str:
+    year = f" ({artwork.year})" if artwork.year else ""
+    artist = f" by {artwork.artist}" if artwork.artist else ""
+    return f"{artwork.title}{year}{artist}"
+
+
+def _format_line(content: VisibleContent, artwork: Artwork) -> str:
+    pin = _find_pin(content, artwork)
+    return _format_credit(artwork) + (f", Floor {pin.level}" if pin else "")
+
+
+def _describe_work(content: VisibleContent, artwork: Artwork) -> Answer:
+    links = [build_link(LinkedScreen.ARTWORK, artwork.id)]
+    location = "I have no gallery location for it"
+    if pin := _find_pin(content, artwork):
+        location = f"Find it in {pin.name}, {content.describe_location(pin)}"
+        links.append(build_link(LinkedScreen.PIN, pin.id))
+    facts = join_sentences(_format_credit(artwork), artwork.medium, location)
+    return build_answer(f"{facts}\n\n{format_excerpt(artwork.body)}".strip(), *links)
