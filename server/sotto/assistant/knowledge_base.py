@@ -75,4 +75,6 @@ def load_knowledge_base(session: Session, now: datetime) -> KnowledgeBase:
     faq_entries = session.scalars(
         select(FaqEntry).where(FaqEntry.is_published).order_by(FaqEntry.id)
     )
-    return KnowledgeBase(faq_entries=list(faq_entries), content=VisibleContent(build_catalog(session), now))
+    return KnowledgeBase(
+        faq_entries=list(faq_entries), content=VisibleContent(build_catalog(session), now)
+    )

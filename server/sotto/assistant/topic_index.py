@@ -7,7 +7,7 @@ weighted share of the question's terms that a topic contains, tells whether the 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
-import bm25s
+import bm25s  # type: ignore[import-untyped]
 
 from sotto.assistant.knowledge_service import Answer
 from sotto.assistant.language.question import Question

@@ -64,8 +64,14 @@ def _resolve_week(match: re.Match[str], today: date) -> list[date]:
 
 # Earlier patterns are more specific, and remove the words that they match.
 DATE_PATTERNS: list[tuple[str, DateResolver]] = [
-    (rf"{OPTIONAL_WEEKDAY}{DAY_NUMBER} (?:of )?(?P<month>{MONTH}){OPTIONAL_YEAR}", _resolve_calendar_date),
-    (rf"{OPTIONAL_WEEKDAY}(?P<month>{MONTH}) (?:the )?{DAY_NUMBER}{OPTIONAL_YEAR}", _resolve_calendar_date),
+    (
+        rf"{OPTIONAL_WEEKDAY}{DAY_NUMBER} (?:of )?(?P<month>{MONTH}){OPTIONAL_YEAR}",
+        _resolve_calendar_date,
+    ),
+    (
+        rf"{OPTIONAL_WEEKDAY}(?P<month>{MONTH}) (?:the )?{DAY_NUMBER}{OPTIONAL_YEAR}",
+        _resolve_calendar_date,
+    ),
     (rf"(?:{WEEKDAY}|on)(?: the)? (?P<day>\d\d?)(?:st|nd|rd|th)", _resolve_calendar_date),
     (rf"(?:in|during|for) (?P<month>{MONTH})|(?:this|(?P<next>next)) month", _resolve_month),
     (rf"(?P<next>next )?(?P<weekday>{WEEKDAY})s?(?: {DAY_PART})?", _resolve_weekday),

@@ -28,7 +28,9 @@ AGE_PATTERN = re.compile(
     rf"|(?:aged?|ages|under|over|(?:son|daughter|child|he|she) is|im|i am) {NUMBER}s?"
     r"(?! ?(?:min|hour|hr|people)))\b"
 )
-PARTY_SIZE_PATTERN = re.compile(rf"\b(?:{NUMBER} (?:people|of us|adults|persons)|party of {NUMBER})\b")
+PARTY_SIZE_PATTERN = re.compile(
+    rf"\b(?:{NUMBER} (?:people|of us|adults|persons)|party of {NUMBER})\b"
+)
 
 
 def _parse_number(match: re.Match[str]) -> int:

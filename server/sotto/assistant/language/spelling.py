@@ -32,7 +32,11 @@ class SpellingCorrector:
         if not word.isalpha() or stem_word(word) in self._known_stems:
             return word
         candidates = process.extract(
-            word, self._words_by_initial.get(word[0], []), scorer=OSA.distance, score_cutoff=2, limit=20
+            word,
+            self._words_by_initial.get(word[0], []),
+            scorer=OSA.distance,
+            score_cutoff=2,
+            limit=20,
         )
         corrections = (
             candidate
@@ -46,7 +50,9 @@ def _is_likely_typo(word: str, candidate: str, distance: float) -> bool:
     if _collapse_repeated_letters(word) == _collapse_repeated_letters(candidate):
         return True
     if distance == 2:
-        return max(len(word), len(candidate)) >= MIN_LENGTH_FOR_TWO_EDITS and word[-1] == candidate[-1]
+        return (
+            max(len(word), len(candidate)) >= MIN_LENGTH_FOR_TWO_EDITS and word[-1] == candidate[-1]
+        )
     is_transposition = sorted(word) == sorted(candidate)
     is_omission = MIN_LENGTH_FOR_OMISSION <= len(word) < len(candidate)
     return is_transposition or is_omission or len(word) >= MIN_LENGTH_FOR_ONE_EDIT

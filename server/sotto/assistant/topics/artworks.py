@@ -10,11 +10,18 @@ from sotto.assistant.language.words import split_words
 from sotto.assistant.schemas import LinkedScreen
 from sotto.assistant.topic_index import Topic
 from sotto.assistant.topics.content import VisibleContent
-from sotto.assistant.topics.formatting import build_link, format_excerpt, format_list, join_sentences
+from sotto.assistant.topics.formatting import (
+    build_link,
+    format_excerpt,
+    format_list,
+    join_sentences,
+)
 from sotto.sync.schemas import Artwork, MapPin
 
 MAX_LISTED_WORK_COUNT = 4
-ARTWORK_CONTEXT = "artwork artist who where when year medium about whatson hang print poster collection"
+ARTWORK_CONTEXT = (
+    "artwork artist who where when year medium about whatson hang print poster collection"
+)
 ART_CUE_WORDS = {"by", "who", "about", "work", "works"}
 
 
@@ -32,7 +39,9 @@ def list_artwork_topics(content: VisibleContent) -> list[Topic]:
 
 
 def _build_topic(content: VisibleContent, name: str, works: list[Artwork]) -> Topic:
-    details = dict.fromkeys(text for work in works for text in (work.artist, work.year, work.medium))
+    details = dict.fromkeys(
+        text for work in works for text in (work.artist, work.year, work.medium)
+    )
     return Topic(
         [name], " ".join([ARTWORK_CONTEXT, *details]), partial(_answer_works, content, name, works)
     )
@@ -56,7 +65,8 @@ def _is_about_art(question: Question, name: str) -> bool:
 def _select_closest_works(works: list[Artwork], question: Question) -> list[Artwork]:
     """Narrow `works` by any artist or year that the question adds."""
     word_counts = [
-        len({*question.words}.intersection(split_words(f"{work.artist} {work.year}"))) for work in works
+        len({*question.words}.intersection(split_words(f"{work.artist} {work.year}")))
+        for work in works
     ]
     max_word_count = max(word_counts)
     return [work for work, count in zip(works, word_counts, strict=True) if count == max_word_count]
@@ -78,7 +88,9 @@ def _answer_works(
     if len(works) > len(listed_works):
         heading += ", including"
         links.append(build_link(LinkedScreen.SEARCH))
-    return build_answer(format_list(heading, (_format_line(content, work) for work in listed_works)), *links)
+    return build_answer(
+        format_list(heading, (_format_line(content, work) for work in listed_works)), *links
+    )
 
 
 def _format_credit(artwork: Artwork) -> str:

@@ -24,9 +24,13 @@ def list_hours_topics(content: VisibleContent) -> list[Topic]:
 def _answer_hours(museum: Museum, question: Question) -> Answer:
     today = question.now.date()
     if 0 < len(question.dates) <= DAYS_PER_WEEK:
-        return build_answer("\n".join(_describe_date(museum, day, question) for day in question.dates))
+        return build_answer(
+            "\n".join(_describe_date(museum, day, question) for day in question.dates)
+        )
     exception_dates = [
-        day for day in question.dates or list_dates(today, DAYS_PER_WEEK) if _find_exception(museum, day)
+        day
+        for day in question.dates or list_dates(today, DAYS_PER_WEEK)
+        if _find_exception(museum, day)
     ]
     dates = exception_dates if question.dates else sorted({today, *exception_dates})
     paragraphs = [_describe_date(museum, day, question) for day in dates]

@@ -59,7 +59,9 @@ def list_listing_topics(content: VisibleContent) -> list[Topic]:
 
 
 def _describe_run(exhibition: Exhibition, today: date) -> str:
-    start = f"from {format_date(exhibition.start_date, today)}" if exhibition.start_date > today else ""
+    start = (
+        f"from {format_date(exhibition.start_date, today)}" if exhibition.start_date > today else ""
+    )
     end = f"until {format_date(exhibition.end_date, today)}" if exhibition.end_date else ""
     return f"{start} {end}".strip() or "all year"
 
@@ -97,7 +99,9 @@ def _select_events(content: VisibleContent, question: Question, dates: list[date
     ]
 
 
-def _format_exhibitions(content: VisibleContent, heading: str, exhibitions: list[Exhibition]) -> str:
+def _format_exhibitions(
+    content: VisibleContent, heading: str, exhibitions: list[Exhibition]
+) -> str:
     lines = (
         f"{exhibition.title}: Floor {exhibition.floor}, {_describe_run(exhibition, content.today)}"
         for exhibition in exhibitions
@@ -113,7 +117,9 @@ def _format_events(content: VisibleContent, events: list[Event]) -> str:
     return format_list("Events", lines) if events else "I found no events for that."
 
 
-def _build_list_links(screen: LinkedScreen, records: list[Event] | list[Exhibition]) -> list[ScreenLink]:
+def _build_list_links(
+    screen: LinkedScreen, records: list[Event] | list[Exhibition]
+) -> list[ScreenLink]:
     record_links = [build_link(screen, record.id) for record in records[:MAX_RECORD_LINK_COUNT]]
     return [*record_links, build_link(LinkedScreen.WHATS_ON)]
 
@@ -133,7 +139,10 @@ def _answer_exhibition_list(content: VisibleContent, question: Question) -> Answ
     if question.terms & extract_terms("upcoming next soon"):
         heading = "Coming soon"
         exhibitions = [item for item in content.exhibitions if item.start_date > content.today]
-    for word, kind in (("permanent", ExhibitionKind.LONG_TERM), ("temporary", ExhibitionKind.SPECIAL)):
+    for word, kind in (
+        ("permanent", ExhibitionKind.LONG_TERM),
+        ("temporary", ExhibitionKind.SPECIAL),
+    ):
         if contains_terms(question.terms, word):
             exhibitions = [exhibition for exhibition in exhibitions if exhibition.kind == kind]
     return build_answer(
@@ -148,7 +157,9 @@ def _answer_event_list(content: VisibleContent, question: Question) -> Answer:
         if contains_terms(question.terms, kind):
             kind_terms = extract_terms(" ".join(words))
             events = [event for event in events if kind_terms & extract_terms(_join_texts(event))]
-    return build_answer(_format_events(content, events), *_build_list_links(LinkedScreen.EVENT, events))
+    return build_answer(
+        _format_events(content, events), *_build_list_links(LinkedScreen.EVENT, events)
+    )
 
 
 def _join_texts(event: Event) -> str:
@@ -157,19 +168,22 @@ def _join_texts(event: Event) -> str:
 
 def _build_exhibition_topic(content: VisibleContent, exhibition: Exhibition) -> Topic:
     location = content.describe_location(content.pins_by_id[exhibition.pin_id])
+    excerpt = format_excerpt(exhibition.summary)
     facts = join_sentences(
         f"{exhibition.title} is on {location}, {_describe_run(exhibition, content.today)}",
         exhibition.price_note and f"Entry: {exhibition.price_note}",
     )
     answer = build_answer(
-        f"{facts}\n\n{format_excerpt(exhibition.summary)}".strip(),
+        f"{facts}\n\n{excerpt}".strip(),
         build_link(LinkedScreen.EXHIBITION, exhibition.id),
         build_link(LinkedScreen.PIN, exhibition.pin_id),
     )
-    price_context = f"{PRICE_CONTEXT} {exhibition.price_note} child" if exhibition.price_note else ""
+    price_context = (
+        f"{PRICE_CONTEXT} {exhibition.price_note} child" if exhibition.price_note else ""
+    )
     return Topic(
         [exhibition.title, f"{exhibition.title} exhibition"],
-        f"{LISTING_CONTEXT} duration artwork temporary {price_context} {format_excerpt(exhibition.summary)}",
+        f"{LISTING_CONTEXT} duration artwork temporary {price_context} {excerpt}",
         lambda _: answer,
     )
 

@@ -41,7 +41,9 @@ def _list_dining_topics(content: VisibleContent) -> list[Topic]:
     if not outlets:
         return []
     lines = (
-        join_sentences(f"{outlet.name}, Floor {content.pins_by_id[outlet.pin_id].level}", outlet.hours)
+        join_sentences(
+            f"{outlet.name}, Floor {content.pins_by_id[outlet.pin_id].level}", outlet.hours
+        )
         for outlet in outlets
     )
     answer = build_answer(
@@ -49,7 +51,15 @@ def _list_dining_topics(content: VisibleContent) -> list[Topic]:
         *(build_link(LinkedScreen.PIN, outlet.pin_id) for outlet in outlets),
         build_link(LinkedScreen.DINE_AND_SHOP),
     )
-    phrasings = ["food", "where food", "lunch", "where lunch", "drink", "where drink", "cafe restaurant"]
+    phrasings = [
+        "food",
+        "where food",
+        "lunch",
+        "where lunch",
+        "drink",
+        "where drink",
+        "cafe restaurant",
+    ]
     return [Topic(phrasings, OUTLET_CONTEXT, lambda _: answer)]
 
 
@@ -59,7 +69,9 @@ def _build_outlet_topic(content: VisibleContent, outlet: Outlet) -> Topic:
         outlet.description,
     )
     details = join_sentences(outlet.hours and f"Hours: {outlet.hours}", outlet.booking_note)
-    answer = build_answer(f"{text}\n\n{details}".strip(), build_link(LinkedScreen.PIN, outlet.pin_id))
+    answer = build_answer(
+        f"{text}\n\n{details}".strip(), build_link(LinkedScreen.PIN, outlet.pin_id)
+    )
     food_context = "" if outlet.type == OutletType.SHOP else "food drink"
     return Topic(
         [outlet.name, *PHRASINGS_BY_OUTLET_TYPE[outlet.type]],
@@ -68,7 +80,9 @@ def _build_outlet_topic(content: VisibleContent, outlet: Outlet) -> Topic:
     )
 
 
-def _answer_facility(content: VisibleContent, kind: FacilityType, question: Question) -> Answer | None:
+def _answer_facility(
+    content: VisibleContent, kind: FacilityType, question: Question
+) -> Answer | None:
     pins = sorted(
         (pin for pin in content.pins_by_id.values() if pin.facility_type == kind),
         key=lambda pin: (pin.level, pin.wing),
@@ -89,7 +103,11 @@ def _list_room_pins(content: VisibleContent) -> list[MapPin]:
     """Return one pin per room name. A pin that only hidden records use could reveal them."""
     used_pin_ids = {
         *(exhibition.pin_id for exhibition in content.exhibitions),
-        *(content.stops_by_id[stop_id].pin_id for tour in content.tours for stop_id in tour.stop_ids),
+        *(
+            content.stops_by_id[stop_id].pin_id
+            for tour in content.tours
+            for stop_id in tour.stop_ids
+        ),
     }
     pins = content.pins_by_id.values()
     used_pins = [pin for pin in pins if pin.id in used_pin_ids]

@@ -58,7 +58,9 @@ def _answer_all_tours(content: VisibleContent, question: Question) -> Answer:
 
 def _answer_kids_tours(content: VisibleContent, question: Question) -> Answer | None:
     tours = [tour for tour in content.tours if tour.audience == Audience.CHILD]
-    return _build_suggestions(content, "These tours are made for children", tours) if tours else None
+    return (
+        _build_suggestions(content, "These tours are made for children", tours) if tours else None
+    )
 
 
 def _answer_short_tours(content: VisibleContent, question: Question) -> Answer:
@@ -67,7 +69,10 @@ def _answer_short_tours(content: VisibleContent, question: Question) -> Answer:
     tours = sorted(adult_tours or content.tours, key=attrgetter("duration_min"))
     fitting_tours = [tour for tour in tours if tour.duration_min <= (question.duration_min or 0)]
     if fitting_tours:
-        heading, tours = f"These tours fit into {question.duration_min} minutes", fitting_tours[::-1]
+        heading, tours = (
+            f"These tours fit into {question.duration_min} minutes",
+            fitting_tours[::-1],
+        )
     else:
         heading = "These are the shortest tours"
     return _build_suggestions(content, heading, tours[:MAX_SUGGESTION_COUNT])
@@ -82,7 +87,9 @@ def _build_tour_topic(content: VisibleContent, tour: Tour) -> Topic:
     audience_word = "child" if tour.audience == Audience.CHILD else ""
     phrasings = [f"{tour.title} tour"]
     if exhibition:
-        phrasings += [f"{exhibition.title} {word} {audience_word}" for word in ("tour", "audioguide")]
+        phrasings += [
+            f"{exhibition.title} {word} {audience_word}" for word in ("tour", "audioguide")
+        ]
     # A title that the tour shares with its exhibition names the exhibition.
     if not exhibition or exhibition.title != tour.title:
         phrasings.append(tour.title)
