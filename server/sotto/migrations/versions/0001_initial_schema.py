@@ -28,6 +28,18 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
     )
     op.create_table(
+        "faq_entries",
+        sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("question", sa.String(length=500), nullable=False),
+        sa.Column("answer", sa.Text(), nullable=False),
+        sa.Column("alternative_phrasings", sa.JSON(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_faq_entries")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_table(
         "filtered_words",
         sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column("text", sa.String(length=100, collation="utf8mb4_0900_bin"), nullable=False),
@@ -114,6 +126,21 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_accounts")),
         sa.UniqueConstraint("email", name=op.f("uq_staff_accounts_email")),
         mysql_charset="utf8mb4",
+    )
+    op.create_table(
+        "unanswered_questions",
+        sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("text", sa.String(length=500), nullable=False),
+        sa.Column("ask_count", sa.Integer(), nullable=False),
+        sa.Column("last_asked_on", sa.Date(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unanswered_questions")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_index(
+        op.f("ix_unanswered_questions_last_asked_on"),
+        "unanswered_questions",
+        ["last_asked_on"],
+        unique=False,
     )
     op.create_table(
         "users",
