@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '@/device/subscription';
+import { CatalogSearch } from '@/lib/search/catalog-search';
 import { loadSearchHistoryStore } from '@/store/search-history-store';
 import { loadUnlocksStore } from '@/store/unlocks-store';
 
@@ -11,7 +12,7 @@ export async function loadCollectionServices({ device }: CoreServices) {
     loadUnlocksStore(device),
     loadSearchHistoryStore(device),
   ]);
-  return { unlocksStore, searchHistoryStore };
+  return { unlocksStore, searchHistoryStore, catalogSearch: new CatalogSearch() };
 }
 
 export function startCollectionServices(

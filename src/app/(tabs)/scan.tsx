@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/not-found-screen';
+export { ScannerScreen as default } from '@/components/scanner/scanner-screen';

@@ -1,0 +1,1 @@
+export { UnlockedWorksScreen as default } from '@/components/artworks/unlocked-works-screen';

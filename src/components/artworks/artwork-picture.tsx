@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CatalogImage } from '@/components/catalog/catalog-image';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { artworkStrings } from '@/i18n/artworks';
+import { fitSize } from '@/lib/artworks/zoom-transform';
+import { radii, shadows, sizes, spacing } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/use-theme';
+import type { Artwork } from '@/types/catalog';
+
+import { ZoomViewer } from './zoom-viewer';
+
+const MAX_HEIGHT_FRACTION = 0.46;
+
+/** The uncropped picture, which opens the zoom viewer. */
+export function ArtworkPicture({ artwork }: { artwork: Artwork }) {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const [isZoomOpen, setIsZoomOpen] = useState(false);
+  const { imageDetails } = artwork;
+
+  if (!imageDetails) {
+    return (
+      <View style={styles.placeholder}>
+        <Icon name="image-outline" size={34} tone="accent" />
+        <Text variant="small" tone="secondaryText" isCentered>
+          {artworkStrings.noImage}
+        </Text>
+      </View>
+    );
+  }
+
+  const size = fitSize(imageDetails, {
+    width: window.width - 2 * spacing.gutter,
+    height: window.height * MAX_HEIGHT_FRACTION,
+  });
+  return (
+    <>
+      <Touchable
+        aria-label={artworkStrings.openZoom(imageDetails.altText || artwork.title)}
+        onPress={() => setIsZoomOpen(true)}
+        style={styles.target}
+      >
+        <CatalogImage image={artwork} size="full" isDecorative style={[size, styles.image]} />
+        <View style={styles.zoomHint}>
+          <Icon name="expand-outline" size={16} />
+        </View>
+      </Touchable>
+      {isZoomOpen && (
+        <ZoomViewer
+          artwork={artwork}
+          imageDetails={imageDetails}
+          onClose={() => setIsZoomOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  placeholder: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    padding: spacing.xxl,
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colors.accentBorder,
+  },
+  // A scroll painting can be thinner than a touch target.
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  image: { boxShadow: shadows.floating },
+  zoomHint: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: -spacing.lg,
+    width: spacing.xxl,
+    height: spacing.xxl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.glass,
+  },
+}));

@@ -1,0 +1,78 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { useCardStyles } from '@/components/ui/card';
+import { GoldFill } from '@/components/ui/gold-fill';
+import { Icon } from '@/components/ui/icon';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useArtworkPlacement } from '@/hooks/use-artwork-placement';
+import { useMediaUri } from '@/hooks/use-media-uri';
+import { artworkStrings, unlockStrings } from '@/i18n/artworks';
+import { joinDetails } from '@/lib/format/format-quantities';
+import { getImageFile } from '@/lib/media/media-file';
+import { radii, spacing } from '@/theme/metrics';
+import { ColorSchemeContext } from '@/theme/use-theme';
+import type { Artwork } from '@/types/catalog';
+
+const SILHOUETTE_HEIGHT = 168;
+
+/** Shows only the silhouette and the gallery: nothing that names or describes the work. */
+export function LockedWorkCard({ artwork }: { artwork: Artwork }) {
+  const { exhibition, pinId, location } = useArtworkPlacement(artwork);
+  const whereabouts = joinDetails(exhibition?.title, location);
+  const silhouette = { imageUrl: artwork.silhouetteUrl, imageDetails: artwork.silhouetteDetails };
+  const silhouetteUri = useMediaUri(getImageFile(silhouette, 'thumbnail'));
+
+  return (
+    <View style={[useCardStyles().surface, styles.card]}>
+      <View accessible role="img" aria-label={unlockStrings.silhouette} style={styles.picture}>
+        <GoldFill />
+        {silhouetteUri ? (
+          <Image
+            accessibilityLabel=""
+            source={silhouetteUri}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          <Icon name="help" size={72} tone="onGold" />
+        )}
+        <ColorSchemeContext value="dark">
+          <View style={styles.badge}>
+            <Badge label={unlockStrings.locked} />
+          </View>
+        </ColorSchemeContext>
+      </View>
+      <View style={styles.caption}>
+        <View style={styles.texts}>
+          <Text variant="label">{unlockStrings.hint}</Text>
+          {whereabouts !== '' && (
+            <Text variant="small" tone="secondaryText">
+              {whereabouts}
+            </Text>
+          )}
+        </View>
+        {pinId !== undefined && (
+          <IconButton
+            icon="location-outline"
+            label={`${artworkStrings.showOnMap}: ${whereabouts}`}
+            variant="glass"
+            tone="accent"
+            onPress={() => router.push({ pathname: '/locate', params: { pinId } })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.xl },
+  picture: { height: SILHOUETTE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  badge: { position: 'absolute', top: spacing.md, left: spacing.md },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
+  texts: { flex: 1, gap: spacing.xxs },
+});

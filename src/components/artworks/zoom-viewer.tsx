@@ -1,0 +1,96 @@
+import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Portal } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { useBackPress } from '@/hooks/use-back-press';
+import { useMediaUri } from '@/hooks/use-media-uri';
+import { artworkStrings } from '@/i18n/artworks';
+import { commonStrings } from '@/i18n/common';
+import { fitSize } from '@/lib/artworks/zoom-transform';
+import { getImageFile } from '@/lib/media/media-file';
+import { brandColors } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+import { ColorSchemeContext } from '@/theme/use-theme';
+import type { Artwork, ImageDetails } from '@/types/catalog';
+
+import { useZoom } from './use-zoom';
+
+const BUTTON_ZOOM_FACTOR = 1.75;
+
+type Props = { artwork: Artwork; imageDetails: ImageDetails; onClose(): void };
+
+/** The picture on the whole screen, above the mini player. Mount it to open it. */
+export function ZoomViewer({ artwork, imageDetails, onClose }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  const viewport = useWindowDimensions();
+  const size = fitSize(imageDetails, viewport);
+  const { gesture, imageStyle, zoomBy } = useZoom(size, viewport);
+  const uri = useMediaUri(getImageFile(artwork, 'full'));
+  const thumbnailUri = useMediaUri(getImageFile(artwork, 'thumbnail'));
+  useBackPress(onClose);
+
+  return (
+    <Portal>
+      <ColorSchemeContext value="dark">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={artwork.title}
+          onAccessibilityEscape={onClose}
+          style={[StyleSheet.absoluteFill, styles.dialog]}
+        >
+          <StatusBar style="light" />
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={styles.viewport}>
+              <Animated.View style={imageStyle}>
+                <Image
+                  accessible
+                  accessibilityLabel={imageDetails.altText || artwork.title}
+                  source={uri}
+                  placeholder={thumbnailUri}
+                  placeholderContentFit="cover"
+                  // By default the picture is decoded at its unzoomed size.
+                  allowDownscaling={false}
+                  style={size}
+                />
+              </Animated.View>
+            </View>
+          </GestureDetector>
+          <View style={[styles.controls, { top: top + spacing.sm }]}>
+            <IconButton
+              icon="close"
+              label={commonStrings.close}
+              variant="glass"
+              onPress={onClose}
+            />
+          </View>
+          <View style={[styles.controls, { bottom: bottom + spacing.lg }]}>
+            <IconButton
+              icon="add"
+              label={artworkStrings.zoomIn}
+              variant="glass"
+              onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)}
+            />
+            <IconButton
+              icon="remove"
+              label={artworkStrings.zoomOut}
+              variant="glass"
+              onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
+            />
+          </View>
+        </View>
+      </ColorSchemeContext>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { overflow: 'hidden', backgroundColor: brandColors.black },
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  controls: { position: 'absolute', right: spacing.gutter, gap: spacing.sm },
+});

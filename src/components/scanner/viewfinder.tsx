@@ -1,0 +1,88 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { PictureCaption } from '@/components/catalog/picture-caption';
+import { ScreenHeader } from '@/components/navigation/screen-header';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useServices } from '@/hooks/use-services';
+import { scannerStrings } from '@/i18n/scanner';
+import { brandColors, colorsByScheme } from '@/theme/colors';
+import { spacing } from '@/theme/metrics';
+import { ColorSchemeContext } from '@/theme/use-theme';
+
+import { ManualEntryButtons } from './manual-entry-buttons';
+import { ScanFrame } from './scan-frame';
+import { useScanHandler } from './use-scan-handler';
+
+type Props = {
+  /** While false, the camera and its torch are off. */
+  isActive: boolean;
+  onError(): void;
+};
+
+export function Viewfinder({ isActive, onError }: Props) {
+  const { ScannerView } = useServices().device.camera;
+  const { handleScan, isChecking } = useScanHandler();
+  const paddingBottom = useBottomInset() + spacing.sm;
+  const [isTorchEnabled, setIsTorchEnabled] = useState(false);
+  if (!isActive && isTorchEnabled) setIsTorchEnabled(false);
+
+  const [clear, dense, densest] = brandColors.pictureScrim;
+  return (
+    <ColorSchemeContext value="dark">
+      <View style={styles.screen}>
+        {isActive && (
+          <>
+            <StatusBar style="light" />
+            <ScannerView isTorchEnabled={isTorchEnabled} onScan={handleScan} onError={onError} />
+          </>
+        )}
+        <LinearGradient
+          colors={[densest, dense, clear]}
+          locations={[0, 0.7, 1]}
+          style={styles.header}
+        >
+          <ScreenHeader title={scannerStrings.title}>
+            <IconButton
+              role="switch"
+              aria-checked={isTorchEnabled}
+              label={scannerStrings.torch}
+              icon={isTorchEnabled ? 'flashlight' : 'flashlight-outline'}
+              variant="glass"
+              tone={isTorchEnabled ? 'onGold' : 'text'}
+              style={isTorchEnabled && styles.enabledTorch}
+              onPress={() => setIsTorchEnabled(!isTorchEnabled)}
+            />
+          </ScreenHeader>
+        </LinearGradient>
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ScanFrame isBusy={isChecking} />
+          <PictureCaption style={[styles.caption, { paddingBottom }]}>
+            <View style={styles.instruction}>
+              <Text variant="subtitle" isCentered aria-live="polite">
+                {isChecking ? scannerStrings.checking : scannerStrings.instruction}
+              </Text>
+              <Text variant="small" isCentered>
+                {scannerStrings.worksOffline}
+              </Text>
+            </View>
+            <ManualEntryButtons />
+          </PictureCaption>
+        </ScrollView>
+      </View>
+    </ColorSchemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colorsByScheme.dark.background },
+  header: { paddingBottom: spacing.lg },
+  enabledTorch: { backgroundColor: brandColors.gold },
+  content: { flexGrow: 1 },
+  caption: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  instruction: { gap: spacing.xs, marginBottom: spacing.sm },
+});
