@@ -1,0 +1,1 @@
+export { BlockedVisitorsScreen as default } from '@/components/comments/blocked-visitors-screen';

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Ref, useEffect, useImperativeHandle } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { FormField } from '@/components/account/form-field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { useQueueChange } from '@/hooks/use-offline-queue';
+import { useServices } from '@/hooks/use-services';
+import { commentStrings } from '@/i18n/comments';
+import { commentFormSchema, countCharacters, MAX_COMMENT_LENGTH } from '@/lib/account/form-schemas';
+
+const COUNTER_THRESHOLD = 400;
+// About five lines, after which the text scrolls, so that Post stays above the keyboard.
+const MAX_INPUT_HEIGHT = 132;
+
+export type ComposerHandle = {
+  focus(): void;
+  /** Adds `text` after whatever is already typed. */
+  appendText(text: string): void;
+};
+
+type Props = { artworkId: string; ref: Ref<ComposerHandle> };
+
+export function CommentComposer({ artworkId, ref }: Props) {
+  const { commentDrafts } = useServices();
+  const changeQueue = useQueueChange();
+  const { control, handleSubmit, reset, setFocus, setValue, formState } = useForm({
+    resolver: zodResolver(commentFormSchema),
+    defaultValues: { body: commentDrafts.get(artworkId) ?? '' },
+  });
+  const draft = useWatch({ control, name: 'body' });
+  const characterCount = countCharacters(draft.trim());
+
+  useEffect(() => {
+    commentDrafts.set(artworkId, draft);
+  }, [commentDrafts, artworkId, draft]);
+  useImperativeHandle(ref, () => ({
+    focus: () => setFocus('body'),
+    appendText: (text) => setValue('body', draft.trim() ? `${draft}\n${text}` : text),
+  }));
+
+  const submit = handleSubmit(async ({ body }) => {
+    const isStored = await changeQueue((queue) => queue.postComment(artworkId, body));
+    if (isStored) reset({ body: '' });
+  });
+
+  return (
+    <>
+      <FormField
+        control={control}
+        name="body"
+        variant="pill"
+        label={commentStrings.inputLabel}
+        placeholder={commentStrings.placeholder}
+        multiline
+        style={styles.input}
+        trailing={
+          <IconButton
+            icon="send"
+            label={commentStrings.post}
+            tone="accent"
+            iconSize={20}
+            disabled={characterCount === 0 || formState.isSubmitting}
+            onPress={() => submit()}
+          />
+        }
+      />
+      {characterCount >= COUNTER_THRESHOLD && (
+        <Text
+          variant="caption"
+          tone={characterCount > MAX_COMMENT_LENGTH ? 'error' : 'secondaryText'}
+          style={styles.counter}
+        >
+          {commentStrings.characterCount(characterCount, MAX_COMMENT_LENGTH)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { maxHeight: MAX_INPUT_HEIGHT },
+  counter: { alignSelf: 'flex-end' },
+});

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+
+import { RequestErrorText } from '@/components/account/request-error-text';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useBlockMutation, useReportMutation } from '@/hooks/mutations/use-moderation-mutations';
+import { useToast } from '@/hooks/use-toast';
+import { signInStrings } from '@/i18n/account';
+import { blockStrings, commentStrings } from '@/i18n/comments';
+import type { Toast } from '@/store/toast-store';
+import type { ArtworkComment, ReportReason } from '@/types/account';
+
+const REPORT_REASONS: ReportReason[] = ['offensive', 'spam', 'other'];
+
+type Props = { comment: ArtworkComment; onClose(): void };
+
+/** `userId` is null for a guest. */
+export function CommentOptionsSheet({ userId, ...props }: Props & { userId: string | null }) {
+  function openSignIn(): void {
+    props.onClose();
+    router.push('/sign-in');
+  }
+
+  return (
+    <Sheet title={commentStrings.optionsTitle} onClose={props.onClose}>
+      {userId === null ? (
+        <>
+          <Text tone="secondaryText">{commentStrings.signInToReport}</Text>
+          <Button label={signInStrings.signIn} onPress={openSignIn} />
+        </>
+      ) : (
+        <ModerationOptions userId={userId} {...props} />
+      )}
+    </Sheet>
+  );
+}
+
+function ModerationOptions({ userId, comment, onClose }: Props & { userId: string }) {
+  const report = useReportMutation(userId, comment.id);
+  const block = useBlockMutation(userId);
+  const showToast = useToast();
+  const authorId = comment.userId;
+  const isSending = report.isPending || block.isPending;
+  const closeWithToast = (toast: Toast) => ({
+    onSuccess() {
+      onClose();
+      showToast(toast);
+    },
+  });
+
+  return (
+    <>
+      <Text tone="secondaryText" numberOfLines={2}>
+        {comment.body}
+      </Text>
+      <RequestErrorText error={report.error ?? block.error} />
+      {REPORT_REASONS.map((reason) => (
+        <Button
+          key={reason}
+          label={commentStrings.reportReasons[reason]}
+          variant="surface"
+          disabled={isSending}
+          isBusy={report.isPending && report.variables === reason}
+          onPress={() =>
+            report.mutate(reason, closeWithToast({ icon: 'flag', ...commentStrings.reported }))
+          }
+        />
+      ))}
+      {authorId !== null && (
+        <Button
+          label={blockStrings.block(comment.displayName)}
+          icon="ban-outline"
+          variant="danger"
+          disabled={isSending}
+          isBusy={block.isPending}
+          onPress={() =>
+            block.mutate(authorId, closeWithToast({ icon: 'ban', ...blockStrings.blocked }))
+          }
+        />
+      )}
+    </>
+  );
+}

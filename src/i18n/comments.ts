@@ -1,0 +1,45 @@
+export const commentStrings = {
+  title: 'Comments',
+  inputLabel: 'Your comment',
+  placeholder: 'What do you see?',
+  signInToComment: 'What do you see? Sign in to comment',
+  post: 'Post comment',
+  characterCount: (count: number, maxCount: number) => `${count} / ${maxCount}`,
+  you: 'You',
+  empty: 'No comments yet. Be the first to say what you see.',
+  offline: 'Other visitors’ comments need a connection.',
+  loadFailed: 'The comments didn’t load.',
+  showMore: 'Show more comments',
+  hidden: 'Hidden by the museum. Only you can see this.',
+  wait: (remainingSec: number) =>
+    `One comment every 30 seconds. This one will be sent in ${remainingSec} s.`,
+  notPosted: 'Not posted',
+  edit: 'Edit',
+  delete: 'Delete',
+  deleteOwn: 'Delete your comment',
+  deleteTitle: 'Delete this comment?',
+  deleteMessage: 'This can’t be undone.',
+  options: (displayName: string) => `Report or block ${displayName}`,
+  optionsTitle: 'Report or block',
+  signInToReport: 'Sign in to report a comment or block its author.',
+  reportReasons: {
+    offensive: 'Report as offensive',
+    spam: 'Report as spam',
+    other: 'Report for another reason',
+  },
+  reported: { title: 'Thanks for telling us', detail: 'Museum staff will review the comment.' },
+};
+
+export const blockStrings = {
+  title: 'Blocked visitors',
+  block: (displayName: string) => `Block ${displayName}`,
+  blocked: { title: 'Visitor blocked', detail: 'You can unblock them in Settings.' },
+  unblock: 'Unblock',
+  unblockVisitor: (displayName: string) => `Unblock ${displayName}`,
+  explanation: 'You don’t see comments by these visitors. They aren’t told.',
+  empty: {
+    title: 'You haven’t blocked anyone',
+    message: 'To stop seeing someone’s comments, tap the dots beside one of them.',
+  },
+  loadFailed: 'The list didn’t load',
+};
