@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { Platform } from 'react-native';
 
+import { SessionExpiryRedirect } from '@/components/account/session-expiry-redirect';
 import { CatalogGate } from '@/components/catalog/catalog-gate';
 import { ThemeRoot } from '@/components/navigation/theme-root';
 import { AtEarCover } from '@/components/player/at-ear-cover';
@@ -31,6 +32,7 @@ export default function RootLayout() {
         </Stack>
         <MiniPlayer />
         <ToastHost />
+        <SessionExpiryRedirect />
         <AtEarCover />
       </CatalogGate>
     </ThemeRoot>
