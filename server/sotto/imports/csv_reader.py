@@ -14,11 +14,10 @@ def read_csv_table(content: bytes, fields: Sequence[ImportField]) -> Table:
     try:
         text = content.decode("utf-8-sig")
     except UnicodeDecodeError as error:
-        valid_text = error.object[: error.start].decode()
-        raise _create_encoding_error(valid_text, fields) from error
-    # UTF-16 without a byte order mark is valid UTF-8 with a NUL in every other byte.
+        raise _create_encoding_error(error.object[: error.start].decode(), fields) from error
+    # UTF-16 without a byte order mark can be valid UTF-8, with a NUL in every other byte.
     if "\0" in text:
-        raise _create_encoding_error(text.partition("\0")[0], fields)
+        raise _create_encoding_error(text, fields)
     records = _read_records(text, _choose_delimiter(text, fields))
     return build_table(skip_empty_rows(records), fields)
 
@@ -52,7 +51,8 @@ def _choose_delimiter(text: str, fields: Sequence[ImportField]) -> str:
     return max(DELIMITERS, key=score_delimiter)
 
 
-def _create_encoding_error(valid_text: str, fields: Sequence[ImportField]) -> ImportFileError:
+def _create_encoding_error(decoded_text: str, fields: Sequence[ImportField]) -> ImportFileError:
+    valid_text = decoded_text.partition("\0")[0]
     # The placeholder stands for the invalid byte, which may be the first of its row.
     records = _read_readable_records(f"{valid_text}?", _choose_delimiter(valid_text, fields))
     row_number = sum(1 for _ in records)
