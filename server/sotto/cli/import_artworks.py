@@ -10,9 +10,7 @@ def import_artworks(
     file: FileArgument,
     should_publish: Annotated[
         bool,
-        typer.Option(
-            "--publish", help="Publish the file's artworks. New ones are otherwise drafts."
-        ),
+        typer.Option("--publish", help="Publish every artwork in the file."),
     ] = False,
     is_dry_run: DryRunOption = False,
     column_assignments: ColumnOption = None,

@@ -2,6 +2,7 @@
 
 import sys
 from functools import partial
+from io import TextIOWrapper
 from pathlib import Path
 from typing import Annotated
 
@@ -112,6 +113,9 @@ def _print_mapping(importer: Importer, table: Table, mapping: ColumnMapping) -> 
 
 
 def _print_preview(importer: Importer, plan: ImportPlan) -> None:
+    # A scheduled job's locale may be ASCII, which cannot encode every title.
+    if isinstance(sys.stdout, TextIOWrapper):
+        sys.stdout.reconfigure(errors="backslashreplace")
     for row in plan.added:
         texts = (format_value(row.record[field.name]) for field in importer.fields)
         print(f"Add {' | '.join(texts)}")
@@ -131,8 +135,4 @@ def _print_outcome(plan: ImportPlan, is_dry_run: bool) -> None:
         print(f"Row {row.row_number}: {row.reason}", file=sys.stderr)
     if plan.rejected:
         sys.exit(f"Nothing was imported. Rejected rows: {len(plan.rejected):,}.")
-    counts = (
-        f"{len(plan.added):,} added, {len(plan.changed):,} changed, "
-        f"{plan.unchanged_count:,} unchanged."
-    )
-    print(f"Dry run, nothing saved: {counts}" if is_dry_run else counts)
+    print(f"Dry run, nothing saved: {plan.format_counts()}" if is_dry_run else plan.format_counts())

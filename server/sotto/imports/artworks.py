@@ -2,7 +2,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sotto.catalog.codes import generate_artwork_code
-from sotto.catalog.models import LONG_TEXT_LENGTH, SHORT_TEXT_LENGTH, Artwork, CatalogState
+from sotto.catalog.models import LONG_TEXT_LENGTH, SHORT_TEXT_LENGTH, Artwork
+from sotto.catalog.revision import lock_catalog
 from sotto.imports.errors import RowError
 from sotto.imports.fields import ImportField
 from sotto.imports.importer import Importer, ImportOptions, Record
@@ -70,6 +71,7 @@ class ArtworkImporter(Importer):
     name = "artworks"
     model = Artwork
     fields = ARTWORK_FIELDS
+    is_publishable = True
 
     def get_label(self, attribute_name: str) -> str:
         return (
@@ -92,8 +94,7 @@ class ArtworkImporter(Importer):
             Artwork.id, Artwork.qr_code, Artwork.exclusive, Artwork.is_published, *columns
         ).where(Artwork.accession_number.is_not(None))
         if for_update:
-            # Every catalogue write locks this row first, so the same order avoids a deadlock.
-            session.execute(select(CatalogState.id).with_for_update())
+            lock_catalog(session)
             query = query.with_for_update()
         return [dict(row) for row in session.execute(query).mappings()]
 

@@ -15,6 +15,7 @@ INLINE_TAG = re.compile(
 )
 # html.unescape alone also replaces names without a semicolon, as in "Cut&copy".
 CHARACTER_REFERENCE = re.compile(r"&#?\w{1,32};")
+TERMINAL_COLOR_CODE = re.compile(r"\x1b\[[\d;]*m")
 # Control characters other than white space, soft hyphens, zero-width spaces and surrogates.
 INVISIBLE_CHARACTER = re.compile("[\0-\x08\x0e-\x1b\x7f-\x9f\xad\u200b\ufeff\ud800-\udfff]")
 SPREADSHEET_ERRORS = {"#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
@@ -37,7 +38,7 @@ def read_cell(cell: str, field: ImportField) -> str:
 
 
 def convert_to_plain_text(cell: str) -> str:
-    text = TEXT_FORMULA.sub(r"\1", cell.strip())
+    text = TEXT_FORMULA.sub(r"\1", TERMINAL_COLOR_CODE.sub("", cell).strip())
     text = INLINE_TAG.sub("", LINE_BREAK_TAG.sub("\n", text))
     text = CHARACTER_REFERENCE.sub(lambda reference: html.unescape(reference[0]), text)
     text = unicodedata.normalize("NFC", INVISIBLE_CHARACTER.sub("", text))

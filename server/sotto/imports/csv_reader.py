@@ -52,11 +52,12 @@ def _choose_delimiter(text: str, fields: Sequence[ImportField]) -> str:
 
 
 def _create_encoding_error(decoded_text: str, fields: Sequence[ImportField]) -> ImportFileError:
-    valid_text = decoded_text.partition("\0")[0]
+    valid_text, nul, _ = decoded_text.partition("\0")
+    cause = "it holds a NUL character" if nul else "its accents would be misread"
     # The placeholder stands for the invalid byte, which may be the first of its row.
     records = _read_readable_records(f"{valid_text}?", _choose_delimiter(valid_text, fields))
     row_number = sum(1 for _ in records)
     return ImportFileError(
-        f"Row {row_number} is not in the UTF-8 encoding, so its accents would be misread. "
+        f"Row {row_number} is not text in the UTF-8 encoding: {cause}. "
         "Save the file as “CSV UTF-8” or as an Excel workbook (.xlsx)."
     )

@@ -6,10 +6,15 @@ from datetime import date, datetime
 from enum import StrEnum
 
 from dateutil import parser
+from openpyxl.utils.datetime import from_excel
 
 from sotto.imports.errors import RowError
 
 NUMERIC_DATE = re.compile(r"(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+(\d{4}|\d{2})\b")
+# Excel writes a date as its count of days since 1900 once the cell has lost its format.
+EXCEL_SERIAL_DATE = re.compile(r"\d{5}(\.\d+)?")
+# 010203 could be in any order.
+SIX_DIGIT_DATE = re.compile(r"\d{6}")
 MONTH_COUNT = 12
 PLAUSIBLE_YEARS = range(1900, 3000)
 # dateutil fills a missing part from its default, so two defaults reveal an incomplete date.
@@ -34,6 +39,9 @@ def infer_date_order(cells: Iterable[str]) -> DateOrder | None:
 
 
 def parse_date(text: str, order: DateOrder | None) -> date:
+    if EXCEL_SERIAL_DATE.fullmatch(text):
+        serial_date: datetime = from_excel(float(text))
+        return serial_date.date()
     if order is not None and NUMERIC_DATE.match(text):
         return _parse_complete_date(text, is_day_first=order == DateOrder.DAY_FIRST)
     month_first_date = _parse_complete_date(text, is_day_first=False)
@@ -62,6 +70,6 @@ def _parse_complete_date(text: str, is_day_first: bool) -> date:
     except (ValueError, ArithmeticError) as cause:
         raise error from cause
     result = results.pop()
-    if results or result.year not in PLAUSIBLE_YEARS:
+    if results or result.year not in PLAUSIBLE_YEARS or SIX_DIGIT_DATE.fullmatch(text):
         raise error
     return result

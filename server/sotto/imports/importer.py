@@ -30,6 +30,7 @@ class Importer(ABC):
     # The first field is the key, which matches a row to a stored record.
     fields: tuple[ImportField, ...]
     date_field_name: str | None = None
+    is_publishable = False
 
     @property
     def key_field(self) -> ImportField:

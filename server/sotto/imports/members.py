@@ -1,4 +1,5 @@
 import re
+from unicodedata import normalize
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -11,7 +12,7 @@ from sotto.imports.fields import ImportField
 from sotto.imports.importer import Importer, ImportOptions, Record
 
 MAX_SHORT_CELL_LENGTH = 60
-TIER_PATTERN = re.compile(rf"({'|'.join(MembershipTier)})s?(?: member(?:ship)?)?")
+TIER_PATTERN = re.compile(rf"({'|'.join(MembershipTier)})s?(?: member(?:ship)?)?\.?")
 NO_EXPIRY_WORDS = {"life", "lifetime", "never", "none"}
 
 MEMBER_FIELDS = (
@@ -90,6 +91,6 @@ def _parse_email(text: str) -> str:
 
 
 def _parse_tier(text: str) -> MembershipTier:
-    if match := TIER_PATTERN.fullmatch(text.casefold()):
+    if match := TIER_PATTERN.fullmatch(normalize("NFKC", text).casefold()):
         return MembershipTier(match[1])
     raise RowError(f"“{text}” is not a tier. Write Friend, Patron or None.")

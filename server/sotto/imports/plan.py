@@ -48,6 +48,12 @@ class ImportPlan:
     def write_count(self) -> int:
         return len(self.added) + len(self.changed)
 
+    def format_counts(self) -> str:
+        return (
+            f"{len(self.added):,} added, {len(self.changed):,} changed, "
+            f"{self.unchanged_count:,} unchanged."
+        )
+
     def compute_fingerprint(self) -> str:
         """Return a value that differs if anything in the preview would."""
         added_keys = [row.key for row in self.added]

@@ -2,17 +2,10 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass
-from enum import StrEnum
 
 from sotto.catalog.enums import Audience
 from sotto.catalog.models import Artwork, Exhibition, Stop, Tour
 from sotto.sync.published_records import PublishedRecords
-
-
-class LabelSubject(StrEnum):
-    ARTWORK = "artwork"
-    TOUR = "tour"
-    EXHIBITION = "exhibition"
 
 
 @dataclass(frozen=True)
@@ -68,9 +61,8 @@ class LabelCatalog:
         tours.sort(key=lambda tour: (tour.audience == Audience.CHILD, tour.title))
         artworks = [work for work in self._records.artworks if work.exhibition_id == exhibition.id]
         artworks.sort(key=lambda artwork: artwork.title.casefold())
-        return [subject for tour in tours for subject in self._list_tour_subjects(tour)] + [
-            *artworks
-        ]
+        tour_subjects = [subject for tour in tours for subject in self._list_tour_subjects(tour)]
+        return [*tour_subjects, *artworks]
 
     def _build_labels(self, subjects: Iterable[Artwork | Stop]) -> list[Label]:
         return [

@@ -59,6 +59,7 @@ def test_the_word_never_removes_an_expiry_date(session):
     [
         *("2030-03-14", "2030/3/14", "20300314", "2030-03-14T00:00:00Z", "2030-03-14 23:59"),
         *("14/03/2030", "3/14/2030", "14.03.30", "14-Mar-30", "14th March 2030", "Mar 14, 2030"),
+        "47556",
     ],
 )
 def test_any_unambiguous_spelling_of_a_date_is_read(session, text):
@@ -111,6 +112,7 @@ def test_the_chosen_date_order_leaves_iso_dates_alone(session):
         ("ana@example.com;Gold;1;", "“Gold” is not a tier."),
         ("ana@example.com;;1;", "A new member needs a tier."),
         ("ana@example.com;Friend;;", "A new member needs a member number."),
+        ("ana@example.com;Friend;1;010230", "“010230” is not a valid, complete date."),
         ("ana@example.com;Friend;1;March 2030", "“March 2030” is not a valid, complete date."),
         ("ana@example.com;Friend;1;31/02/2030", "“31/02/2030” is not a valid, complete date."),
         (f"ana@example.com;Friend;1;{'9' * 30}", f"“{'9' * 30}” is not a valid, complete date."),

@@ -86,7 +86,7 @@ def test_a_cell_loses_its_markup_and_keeps_its_text(cell, expected):
 def test_a_wrong_encoding_is_reported_with_its_row(encoding, row):
     content = 'Accession;Title\n1;"Two\nlines"\nÉ2;Swell\n'.encode(encoding)
 
-    with pytest.raises(ImportFileError, match=f"Row {row} is not in the UTF-8 encoding"):
+    with pytest.raises(ImportFileError, match=f"Row {row} is not text in the UTF-8 encoding"):
         read_source(IMPORTER, content)
 
 

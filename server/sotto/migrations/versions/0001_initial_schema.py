@@ -48,6 +48,21 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
     )
     op.create_table(
+        "import_uploads",
+        sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column(
+            "importer_name", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False
+        ),
+        sa.Column("file_name", sa.String(length=255), nullable=False),
+        sa.Column("compressed_table", mysql.LONGBLOB(), nullable=False),
+        sa.Column("created_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_uploads")),
+        mysql_charset="utf8mb4",
+    )
+    op.create_index(
+        op.f("ix_import_uploads_created_at"), "import_uploads", ["created_at"], unique=False
+    )
+    op.create_table(
         "media_assets",
         sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
         sa.Column(
