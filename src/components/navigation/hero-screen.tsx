@@ -69,7 +69,9 @@ export function HeroScreen({ image, caption, leading, actions, children }: Props
         refreshControl={useCatalogRefreshControl()}
       >
         <View style={[styles.hero, { paddingTop: top + PICTURE_HEIGHT }]}>
-          <CatalogImage image={image} size="full" isDecorative style={StyleSheet.absoluteFill} />
+          <ColorSchemeContext value="dark">
+            <CatalogImage image={image} size="full" isDecorative style={StyleSheet.absoluteFill} />
+          </ColorSchemeContext>
           <StatusBarScrim height={top + spacing.xxl} />
           <PictureCaption style={styles.caption}>{caption}</PictureCaption>
         </View>
