@@ -15,6 +15,16 @@ class FaqEntry(PublishableRecord):
     answer: Mapped[str] = mapped_column(Text)
     alternative_phrasings: Mapped[list[str]] = mapped_column(ValidatedJson(list[str]), default=list)
 
+    @property
+    def alternative_phrasings_text(self) -> str:
+        """The alternative phrasings, one on each line."""
+        return "\n".join(self.alternative_phrasings)
+
+    @alternative_phrasings_text.setter
+    def alternative_phrasings_text(self, text: str) -> None:
+        lines = (line.strip() for line in text.splitlines())
+        self.alternative_phrasings = list(dict.fromkeys(filter(None, lines)))
+
 
 class UnansweredQuestion(Base):
     """One row per wording. It has no time of day, which access logs could tie to a visitor."""

@@ -1,10 +1,10 @@
 """Keeps the questions that the assistant declined, for staff to turn into FAQ entries."""
 
 import re
-from datetime import timedelta
+from datetime import date, timedelta
 from hashlib import sha256
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import Select, delete, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
@@ -37,12 +37,24 @@ def record_question(session: Session, message: str) -> None:
     )
 
 
+def select_retained_questions() -> Select[UnansweredQuestion]:
+    """Select the questions within RETENTION_PERIOD, the most asked first."""
+    return (
+        select(UnansweredQuestion)
+        .where(UnansweredQuestion.last_asked_on >= _get_cutoff_date())
+        .order_by(UnansweredQuestion.ask_count.desc(), UnansweredQuestion.last_asked_on.desc(), UnansweredQuestion.id)
+    )
+
+
+def _get_cutoff_date() -> date:
+    return get_utc_now().date() - RETENTION_PERIOD
+
+
 def delete_expired_questions(session: Session) -> None:
     """Delete questions past RETENTION_PERIOD, and the least asked beyond MAX_QUESTION_COUNT."""
-    first_retained_date = get_utc_now().date() - RETENTION_PERIOD
     select_ids = select(UnansweredQuestion.id)
     ids = list(
-        session.scalars(select_ids.where(UnansweredQuestion.last_asked_on < first_retained_date))
+        session.scalars(select_ids.where(UnansweredQuestion.last_asked_on < _get_cutoff_date()))
     )
     row_count = session.execute(select(func.count(UnansweredQuestion.id))).scalar_one()
     if not ids and row_count > MAX_QUESTION_COUNT:

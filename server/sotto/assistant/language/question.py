@@ -14,7 +14,10 @@ INTERROGATIVE_PATTERN = re.compile(
     r"(?:and )?(?:wh(?:at|ere|en|ich|o|y)s?|hows?|is|are|am|do|does|can|could|will|would|may"
     r"|should|any\w*)\b"
 )
-BACKGROUND_WEIGHT_FACTOR = 0.3
+BACKGROUND_WEIGHT_FACTOR = 0.25
+# These often only set the scene: "my son needs the toilet", "is there Wi-Fi in the café".
+INCIDENTAL_TERMS = extract_terms("child, artwork, exhibition, app")
+SETTING_PATTERN = re.compile(r"\b(?:in|at|near|by|to|from) the (?:cafe|restaurant|shop)\b")
 
 
 @dataclass(frozen=True)
@@ -24,7 +27,7 @@ class Question:
     words: list[str]
     terms: frozenset[str]
     background_terms: frozenset[str]
-    """Terms that occur only in a statement beside the question: "We're from Leeds, is it free?"."""
+    """Terms that an answer need not address, such as Leeds in "We're from Leeds, is it free?"."""
     dates: list[date]
     level: int | None
     duration_min: int | None
@@ -55,14 +58,17 @@ def parse_question(
         now=now,
         words=split_words(message),
         terms=terms,
-        background_terms=_find_background_terms(clauses, terms),
+        background_terms=INCIDENTAL_TERMS
+        | extract_terms(" ".join(SETTING_PATTERN.findall(text)))
+        | _find_statement_terms(clauses, terms),
         dates=sorted(dates),
         level=level,
         duration_min=duration_min,
     )
 
 
-def _find_background_terms(clauses: list[str], terms: frozenset[str]) -> frozenset[str]:
+def _find_statement_terms(clauses: list[str], terms: frozenset[str]) -> frozenset[str]:
+    """Return the terms that occur only in a statement beside an interrogative clause."""
     interrogative_clauses = list(filter(INTERROGATIVE_PATTERN.match, clauses))
     if not interrogative_clauses:
         return frozenset()

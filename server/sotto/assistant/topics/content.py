@@ -8,6 +8,8 @@ from sotto.assistant.language.words import split_words
 from sotto.catalog.enums import Wing
 from sotto.sync.schemas import Catalog, MapPin
 
+CHRISTMAS_NAMES = ("christmas", "xmas", "xmas day")
+
 
 class VisibleContent:
     def __init__(self, catalog: Catalog, now: datetime) -> None:
@@ -51,5 +53,5 @@ class VisibleContent:
             if name and exception.date >= self.today:
                 dates_by_holiday.setdefault(name, exception.date)
                 if name == "christmas day":
-                    dates_by_holiday.setdefault("christmas", exception.date)
+                    dates_by_holiday = dict.fromkeys(CHRISTMAS_NAMES, exception.date) | dates_by_holiday
         return dict(sorted(dates_by_holiday.items(), key=lambda item: -len(item[0])))
