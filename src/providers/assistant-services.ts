@@ -14,7 +14,7 @@ export async function loadAssistantServices({ device, apiClient }: CoreServices)
   const chat = new ChatController({
     historyStore: chatHistoryStore,
     fetchReply: (message) => fetchAssistantReply(apiClient, message),
-    generateId: () => device.generateUuid(),
+    generateId: () => device.crypto.generateUuid(),
     reportError: device.reportError,
   });
   return { chat, chatHistoryStore, chatDraftStore };

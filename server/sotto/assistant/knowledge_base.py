@@ -2,13 +2,12 @@
 
 from dataclasses import replace
 from datetime import datetime
-from itertools import chain
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sotto.assistant.knowledge_service import Answer
-from sotto.assistant.language.question import Question, parse_question
+from sotto.assistant.language.question import Question, QuestionParser
 from sotto.assistant.language.spelling import SpellingCorrector
 from sotto.assistant.models import FaqEntry
 from sotto.assistant.topic_index import TopicIndex
@@ -38,10 +37,13 @@ class KnowledgeBase:
         # Artworks have their own index, so that their titles never outnumber other candidates.
         self._visit_index = TopicIndex(visit_topics)
         self._artwork_index = TopicIndex(artwork_topics, min_partial_match_term_count=2)
-        self._spelling_corrector = SpellingCorrector(
-            chain.from_iterable(
-                [*topic.phrasings, topic.context] for topic in visit_topics + artwork_topics
-            )
+        texts = (
+            text
+            for topic in visit_topics + artwork_topics
+            for text in (*topic.phrasings, topic.context)
+        )
+        self._question_parser = QuestionParser(
+            SpellingCorrector(texts), content.dates_by_holiday, content.list_location_names()
         )
 
     def is_current(self, revision: str, now: datetime) -> bool:
@@ -49,12 +51,7 @@ class KnowledgeBase:
         return (revision, today) == (self._content.revision, self._content.today)
 
     def answer_question(self, message: str, now: datetime) -> Answer:
-        question = parse_question(
-            message,
-            now.astimezone(self._content.zone),
-            self._spelling_corrector,
-            self._content.dates_by_holiday,
-        )
+        question = self._question_parser.parse_message(message, now.astimezone(self._content.zone))
         return self._find_answer(question) or replace(
             build_referral(self._content), is_declined=True
         )

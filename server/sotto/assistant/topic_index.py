@@ -4,6 +4,7 @@ A BM25 score only ranks: "swimming pool hours" still ranks the opening hours fir
 weighted share of the question's terms that a topic contains, tells whether the topic answers it.
 """
 
+import math
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
@@ -11,7 +12,13 @@ import bm25s  # type: ignore[import-untyped]
 
 from sotto.assistant.knowledge_service import Answer
 from sotto.assistant.language.question import Question
-from sotto.assistant.language.terms import extract_terms, select_key_terms, sum_term_weights
+from sotto.assistant.language.terms import (
+    ASPECT_TERMS,
+    INCIDENTAL_TERMS,
+    extract_terms,
+    select_key_terms,
+    sum_term_weights,
+)
 
 CANDIDATE_PHRASING_COUNT = 150
 MIN_COVERAGE = 0.7
@@ -74,12 +81,13 @@ class TopicIndex:
     def _find_partial_match(self, matches: list[Match], question: Question) -> Match | None:
         """Without a whole phrasing, accept a topic only if no other contains every key term."""
         key_terms = select_key_terms(question.terms)
-        if len(key_terms) < self._min_partial_match_term_count:
+        is_specific = bool(key_terms - ASPECT_TERMS - INCIDENTAL_TERMS)
+        if not is_specific or len(key_terms) < self._min_partial_match_term_count:
             return None
         complete_matches = [
             match
             for match in matches
-            if key_terms <= match.all_terms and key_terms & match.phrasing_terms
+            if key_terms <= match.all_terms and key_terms & match.phrasing_terms - ASPECT_TERMS
         ]
         best_matches = [
             match for match in complete_matches if key_terms <= match.phrasing_terms
@@ -92,7 +100,7 @@ def _compare_topic(topic: Topic, question: Question) -> Match:
     phrasing_terms = frozenset().union(*phrasings)
     all_terms = phrasing_terms | extract_terms(topic.context)
     covered_weight = sum_term_weights(question.terms & all_terms)
-    uncovered_weight = question.sum_uncovered_weights(question.terms - all_terms)
+    uncovered_weight = math.fsum(map(question.get_uncovered_weight, question.terms - all_terms))
     similarities = (
         sum_term_weights(terms & question.terms) / sum_term_weights(terms | question.terms)
         for terms in phrasings

@@ -42,7 +42,11 @@ def select_retained_questions() -> Select[UnansweredQuestion]:
     return (
         select(UnansweredQuestion)
         .where(UnansweredQuestion.last_asked_on >= _get_cutoff_date())
-        .order_by(UnansweredQuestion.ask_count.desc(), UnansweredQuestion.last_asked_on.desc(), UnansweredQuestion.id)
+        .order_by(
+            UnansweredQuestion.ask_count.desc(),
+            UnansweredQuestion.last_asked_on.desc(),
+            UnansweredQuestion.id,
+        )
     )
 
 

@@ -13,8 +13,7 @@ import { formatDate, toWallClock } from '@/lib/museum-time/museum-clock';
 import type { ImageFields } from '@/types/catalog';
 
 export type LinkTarget = { title: string; details: string; href: Href } & (
-  | { image: ImageFields }
-  | { icon: IconName }
+  { image: ImageFields } | { icon: IconName }
 );
 
 const { links } = assistantStrings;

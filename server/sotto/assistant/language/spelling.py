@@ -31,9 +31,12 @@ class SpellingCorrector:
     def correct_word(self, word: str) -> str:
         if not word.isalpha() or stem_word(word) in self._known_stems:
             return word
+        return self._find_correction(word) or self._find_correction(word.removesuffix("s")) or word
+
+    def _find_correction(self, word: str) -> str | None:
         candidates = process.extract(
             word,
-            self._words_by_initial.get(word[0], []),
+            self._words_by_initial.get(word[:1], []),
             scorer=OSA.distance,
             score_cutoff=2,
             limit=20,
@@ -43,7 +46,7 @@ class SpellingCorrector:
             for candidate, distance, _ in candidates
             if _is_likely_typo(word, candidate, distance)
         )
-        return next(corrections, word)
+        return next(corrections, None)
 
 
 def _is_likely_typo(word: str, candidate: str, distance: float) -> bool:

@@ -1,5 +1,6 @@
 """Reduces text to weighted terms: stems, with each group of synonyms replaced by one term."""
 
+import math
 import re
 from collections.abc import Iterable
 from functools import lru_cache
@@ -8,10 +9,12 @@ import Stemmer  # type: ignore[import-not-found]
 
 from sotto.assistant.language.words import read_word_list, split_words
 
-MINOR_TERM_WEIGHT = 0.12
+MINOR_TERM_WEIGHT = 0.08
 ASPECT_TERM_WEIGHT = 0.6
 # These can be asked about anything, so they say less about the topic than other terms.
 ASPECT_TERMS = frozenset({"price", "open", "book", "borrow", "buy"})
+# These often only set the scene, as in "my son needs the toilet".
+INCIDENTAL_TERMS = frozenset({"child", "artwork", "exhibit", "app", "phone"})
 NUMBERED_ROOM_PATTERN = re.compile(r"\b(?:gallery|room) (?:number |no )?(\d{1,3})\b")
 
 
@@ -61,19 +64,23 @@ def _find_leading_phrase(stems: tuple[str, ...]) -> tuple[str, ...]:
     return stems[:1]
 
 
+def is_minor_term(term: str) -> bool:
+    return term in MINOR_TERMS or term[0].isdigit() or len(term) == 1
+
+
 def get_term_weight(term: str) -> float:
-    if term in MINOR_TERMS or term[0].isdigit():
+    if is_minor_term(term):
         return MINOR_TERM_WEIGHT
     return ASPECT_TERM_WEIGHT if term in ASPECT_TERMS else 1
 
 
 def sum_term_weights(terms: Iterable[str]) -> float:
-    # Sorted, because the rounding of a sum depends on its order and ties must be stable.
-    return sum(sorted(map(get_term_weight, terms)))
+    # The rounding of sum depends on the order of a set, which differs between processes.
+    return math.fsum(map(get_term_weight, terms))
 
 
 def select_key_terms(terms: frozenset[str]) -> frozenset[str]:
-    return frozenset(term for term in terms if get_term_weight(term) > MINOR_TERM_WEIGHT)
+    return frozenset(term for term in terms if not is_minor_term(term))
 
 
 def contains_terms(terms: frozenset[str], text: str) -> bool:

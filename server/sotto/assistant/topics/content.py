@@ -5,7 +5,7 @@ from operator import attrgetter
 from zoneinfo import ZoneInfo
 
 from sotto.assistant.language.words import split_words
-from sotto.catalog.enums import Wing
+from sotto.catalog.enums import OutletType, PinCategory, Wing
 from sotto.sync.schemas import Catalog, MapPin
 
 CHRISTMAS_NAMES = ("christmas", "xmas", "xmas day")
@@ -40,6 +40,14 @@ class VisibleContent:
         """Tell whether a record of this exhibition, or of none, can be seen today."""
         return exhibition_id is None or exhibition_id in self.current_exhibitions_by_id
 
+    def list_location_names(self) -> list[str]:
+        return [
+            *OutletType,
+            *(outlet.name for outlet in self.outlets),
+            *(exhibition.title for exhibition in self.exhibitions),
+            *(pin.name for pin in self.pins_by_id.values() if pin.category == PinCategory.VENUE),
+        ]
+
     def describe_location(self, pin: MapPin) -> str:
         wing_name = self.museum.wing_a_name if pin.wing == Wing.A else self.museum.wing_b_name
         location = f"Floor {pin.level}, Wing {pin.wing}"
@@ -53,5 +61,7 @@ class VisibleContent:
             if name and exception.date >= self.today:
                 dates_by_holiday.setdefault(name, exception.date)
                 if name == "christmas day":
-                    dates_by_holiday = dict.fromkeys(CHRISTMAS_NAMES, exception.date) | dates_by_holiday
+                    dates_by_holiday = (
+                        dict.fromkeys(CHRISTMAS_NAMES, exception.date) | dates_by_holiday
+                    )
         return dict(sorted(dates_by_holiday.items(), key=lambda item: -len(item[0])))

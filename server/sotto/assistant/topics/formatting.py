@@ -1,7 +1,7 @@
 """Sentence parts and links that several topics use."""
 
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from datetime import date
 from textwrap import shorten
 
@@ -14,10 +14,6 @@ MAX_LIST_LENGTH = 8
 def format_date(day: date, today: date) -> str:
     year = "" if day.year == today.year else f" {day.year}"
     return f"{day:%A} {day.day} {day:%B}{year}"
-
-
-def join_phrases(phrases: Sequence[str]) -> str:
-    return " and ".join(filter(None, [", ".join(phrases[:-1]), phrases[-1]]))
 
 
 def join_sentences(*sentences: str | None) -> str:

@@ -17,7 +17,7 @@ DAYS_PER_WEEK = len(WEEKDAY_NAMES)
 def list_hours_topics(content: VisibleContent) -> list[Topic]:
     if not content.museum.weekly_hours:
         return []
-    context = f"{content.museum.name} when until time day week late early evening night doors"
+    context = f"{content.museum.name} when until time day week late early evening night doors stay"
     return [Topic(["opening hours", "open late"], context, partial(_answer_hours, content.museum))]
 
 

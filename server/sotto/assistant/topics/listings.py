@@ -39,7 +39,11 @@ def list_listing_topics(content: VisibleContent) -> list[Topic]:
     for event in content.events:
         events_by_title[event.title].append(event)
     return [
-        Topic(["whatson", "whatson floor"], "current museum", partial(_answer_programme, content)),
+        Topic(
+            ["whatson", "whatson floor", "happening"],
+            "current museum",
+            partial(_answer_programme, content),
+        ),
         Topic(
             ["exhibition", "permanent", "temporary", "upcoming", "upcoming exhibition"],
             "whatson current new next when open start artwork collection",
@@ -211,6 +215,6 @@ def _build_event_topic(content: VisibleContent, occurrences: list[Event]) -> Top
 
     return Topic(
         [title, f"{title} event", f"{title} workshop"],
-        f"{LISTING_CONTEXT} duration {price_context} {_join_texts(occurrences[0])}",
+        f"{LISTING_CONTEXT} duration book {price_context} {_join_texts(occurrences[0])}",
         answer_question,
     )

@@ -95,4 +95,4 @@ def _build_tour_topic(content: VisibleContent, tour: Tour) -> Topic:
         phrasings.append(tour.title)
     if tour.category == TourCategory.BUILDING:
         phrasings += ["history", "building history", "history tour", "building tour"]
-    return Topic(phrasings, f"{TOUR_CONTEXT} exhibition {tour.summary}", lambda _: answer)
+    return Topic(phrasings, f"{TOUR_CONTEXT} {tour.summary}", lambda _: answer)

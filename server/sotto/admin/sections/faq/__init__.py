@@ -17,7 +17,10 @@ section = Section(
     [
         NavigationEntry("Assistant FAQ", resource.url, resource.icon, NavigationGroup.VISITORS),
         NavigationEntry(
-            "Unanswered", unanswered_questions.URL, unanswered_questions.ICON, NavigationGroup.VISITORS
+            "Unanswered",
+            unanswered_questions.URL,
+            unanswered_questions.ICON,
+            NavigationGroup.VISITORS,
         ),
     ],
     unanswered_questions.list_attention_items,

@@ -1,7 +1,12 @@
 from fastapi import APIRouter, Response
-from sqlalchemy import Select, delete
+from sqlalchemy import delete
 
-from sotto.admin.context import ContextDependency, RequestContext, WriteContextDependency, format_date
+from sotto.admin.context import (
+    ContextDependency,
+    RequestContext,
+    WriteContextDependency,
+    format_date,
+)
 from sotto.admin.paging import ListQueryDependency, build_search_filter, count_rows, load_page
 from sotto.admin.section import MAX_ATTENTION_LINKS, AttentionItem, Link
 from sotto.admin.sections.faq.entries import FaqResource
@@ -20,7 +25,9 @@ router = APIRouter(prefix=URL.removeprefix("/admin"))
 def list_questions(context: ContextDependency, query: ListQueryDependency) -> Response:
     search_filter = build_search_filter(query.q, [UnansweredQuestion.text])
     values = {
-        "page": load_page(context.session, select_retained_questions().where(search_filter), query.page),
+        "page": load_page(
+            context.session, select_retained_questions().where(search_filter), query.page
+        ),
         "url": URL,
         "is_narrowed": bool(query.q),
         "retention_day_count": RETENTION_PERIOD.days,
@@ -57,4 +64,8 @@ def list_attention_items(context: RequestContext) -> list[AttentionItem]:
         Link(question.text, URL, f"Asked {format_count(question.ask_count, 'time')}")
         for question in context.session.scalars(statement.limit(MAX_ATTENTION_LINKS))
     ]
-    return [AttentionItem("Unanswered questions", ICON, count_rows(context.session, statement), URL, links)]
+    return [
+        AttentionItem(
+            "Unanswered questions", ICON, count_rows(context.session, statement), URL, links
+        )
+    ]

@@ -5,6 +5,8 @@
 {% block title %}Unanswered questions{% endblock %}
 {% block description %}What the assistant could not answer, most asked first. Questions are kept for {{ retention_day_count }} days, with no record of who asked.{% endblock %}
 
+{% block head %}{{ super() }}<link rel="stylesheet" href="{{ static_url }}/faq.css">{% endblock %}
+
 {% block content %}
 {% if page.items or is_narrowed %}
 <div class="cluster spread">{{ render_search_form("Search") }}</div>
@@ -25,8 +27,10 @@
         </td>
         <td>{{ "{:,}".format(question.ask_count) }}</td>
         <td class="row-actions">
-          {{ render_post_button("Add to FAQ", url ~ "/" ~ question.id ~ "/convert") }}
-          {{ render_post_button("Dismiss", url ~ "/" ~ question.id ~ "/delete", "quiet") }}
+          <div class="question-actions">
+            {{ render_post_button("Add to FAQ", url ~ "/" ~ question.id ~ "/convert") }}
+            {{ render_post_button("Dismiss", url ~ "/" ~ question.id ~ "/delete", "quiet") }}
+          </div>
         </td>
       </tr>
       {% endfor %}
