@@ -17,7 +17,7 @@ export type OpeningStatus = { note: string | null } & (
 );
 
 export function getOpeningStatus(museum: MuseumHours, now: WallClock): OpeningStatus {
-  const note = findException(museum, now.date)?.note || null;
+  const note = getHoursNote(museum, now.date);
   const nowMin = toMinutes(now.time);
 
   // Yesterday comes first, because its period may run past midnight.
@@ -46,6 +46,11 @@ export function getOpeningPeriod(museum: MuseumHours, date: string): OpeningPeri
   if (exception) return exception.period;
   const weekday = getISODay(parseISO(date));
   return museum.weeklyHours.find((hours) => hours.weekday === weekday) ?? null;
+}
+
+/** Returns why `date` has its own hours, such as "Christmas Eve". */
+export function getHoursNote(museum: MuseumHours, date: string): string | null {
+  return findException(museum, date)?.note || null;
 }
 
 function findException(museum: MuseumHours, date: string) {

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SyncStatus } from '@/components/catalog/sync-status';
+import { useCatalogRefreshControl } from '@/components/catalog/use-catalog-refresh-control';
+import { Screen, useScreenContentStyle } from '@/components/navigation/screen';
+import { EmptyState } from '@/components/ui/empty-state';
+import { SectionHeader } from '@/components/ui/section-header';
+import { useMuseumDate } from '@/hooks/use-app-status';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useScheduledEvents } from '@/hooks/use-listings';
+import { listingStrings } from '@/i18n/listings';
+import { type DateFilter, doRangesOverlap, resolveDateFilter } from '@/lib/listings/date-filter';
+import {
+  groupEventsByDay,
+  listCurrentExhibitions,
+  listUpcomingExhibitions,
+} from '@/lib/listings/listings';
+import { spacing } from '@/theme/metrics';
+import type { Exhibition, MuseumEvent } from '@/types/catalog';
+
+import { DateFilterChips } from './date-filter-chips';
+import { EventRow } from './event-row';
+import { ExhibitionCard } from './exhibition-card';
+import { describeDay } from './listing-text';
+import { SegmentedTabs } from './segmented-tabs';
+
+const TABS = ['exhibitions', 'events', 'upcoming'] as const;
+
+type Tab = (typeof TABS)[number];
+type Row = { key: string } & (
+  { heading: string } | { event: MuseumEvent } | { exhibition: Exhibition }
+);
+
+/** An unknown `initialTab` opens Exhibitions. */
+export function WhatsOnScreen({ initialTab }: { initialTab?: string }) {
+  const [tab, setTab] = useState<Tab>(TABS.find((name) => name === initialTab) ?? 'exhibitions');
+  const [filter, setFilter] = useState<DateFilter>('any');
+  const rows = useListingRows(tab, filter);
+
+  return (
+    <Screen title={listingStrings.title}>
+      <FlatList
+        data={rows}
+        renderItem={({ item }) => <ListingRow row={item} />}
+        refreshControl={useCatalogRefreshControl()}
+        contentContainerStyle={useScreenContentStyle()}
+        ListHeaderComponent={
+          <View style={styles.filters}>
+            <SegmentedTabs<Tab>
+              tabs={TABS}
+              selectedTab={tab}
+              getLabel={(name) => listingStrings.tabs[name]}
+              onSelect={setTab}
+            />
+            <DateFilterChips filter={filter} onChange={setFilter} />
+          </View>
+        }
+        ListEmptyComponent={
+          <NothingScheduled onClearFilter={filter === 'any' ? null : () => setFilter('any')} />
+        }
+        ListFooterComponent={SyncStatus}
+      />
+    </Screen>
+  );
+}
+
+function useListingRows(tab: Tab, filter: DateFilter): Row[] {
+  const catalog = useCatalog();
+  const today = useMuseumDate();
+  const events = useScheduledEvents();
+  const range = resolveDateFilter(filter, today);
+
+  if (tab === 'events') {
+    return groupEventsByDay(events, range, catalog.museum).flatMap((day) => [
+      { key: day.date, heading: describeDay(day.date, today) },
+      ...day.events.map((event) => ({ key: event.id, event })),
+    ]);
+  }
+  const listExhibitions = tab === 'upcoming' ? listUpcomingExhibitions : listCurrentExhibitions;
+  return listExhibitions(catalog, today)
+    .filter((exhibition) => doRangesOverlap(exhibition, range))
+    .map((exhibition) => ({ key: exhibition.id, exhibition }));
+}
+
+function ListingRow({ row }: { row: Row }) {
+  if ('heading' in row) return <SectionHeader title={row.heading} />;
+  if ('event' in row) return <EventRow event={row.event} />;
+  return <ExhibitionCard exhibition={row.exhibition} />;
+}
+
+function NothingScheduled({ onClearFilter }: { onClearFilter: (() => void) | null }) {
+  const { title, filteredMessage, unfilteredMessage, action } = listingStrings.empty;
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title={title}
+      message={onClearFilter ? filteredMessage : unfilteredMessage}
+      action={onClearFilter ? { label: action, onPress: onClearFilter } : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ filters: { gap: spacing.md } });

@@ -1,0 +1,42 @@
+export const listingStrings = {
+  title: 'What’s On',
+  tabs: { exhibitions: 'Exhibitions', events: 'Events', upcoming: 'Upcoming' },
+  filterLabel: 'Dates',
+  filters: { any: 'Any date', today: 'Today', weekend: 'This weekend' },
+  pickDates: 'Pick dates',
+  rangeFields: { startDate: 'From', endDate: 'To' },
+  applyRange: 'Show these dates',
+  empty: {
+    title: 'Nothing scheduled for these dates',
+    filteredMessage: 'Try another day, or see everything that’s planned.',
+    unfilteredMessage: 'New listings appear here as soon as they’re announced.',
+    action: 'Show all dates',
+  },
+  today: 'Today',
+  tomorrow: 'Tomorrow',
+  onNow: 'On now',
+  exhibitionKinds: { longTerm: 'Long-term display', special: 'Special exhibition' },
+  ongoing: 'Ongoing',
+  lastDay: 'Last day today',
+  until: (date: string) => `Until ${date}`,
+  from: (date: string) => `From ${date}`,
+  opens: (date: string) => `Opens ${date}`,
+  span: (start: string, end: string) => `${start} – ${end}`,
+  event: 'Event',
+  facts: { dates: 'Dates', time: 'When', location: 'Where', price: 'Price' },
+  showOnMap: 'Show on map',
+  continueTour: 'Continue tour',
+  about: 'About',
+  toursHeading: 'Audio tours',
+  artworks: 'Explore the artworks',
+};
+
+export const outletStrings = {
+  title: 'Dine & Shop',
+  types: { restaurant: 'Restaurant', cafe: 'Café', shop: 'Shop' },
+  facts: { hours: 'Hours', booking: 'Booking' },
+  empty: {
+    title: 'Nothing listed yet',
+    message: 'Places to eat, drink and shop appear here as soon as they open.',
+  },
+};

@@ -1,0 +1,33 @@
+export const mapStrings = {
+  floorsLabel: 'Floor',
+  floorWithStops: (floor: string) => `${floor}, has stops on this tour`,
+  wingsLabel: 'Wing',
+  bothWings: 'Both wings',
+  planLabel: (floor: string) => `Plan of ${floor}. “Show as a list” names every place on it.`,
+  shortcutsLabel: 'On this floor',
+  showList: 'Show as a list',
+  showPlan: 'Show the floor plan',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  open: 'Open',
+  nextStop: 'Next stop',
+  stop: (stopNumber: number) => `Stop ${stopNumber}`,
+  nextEvent: (title: string) => `Next here: ${title}`,
+  kinds: {
+    artwork: 'Artwork',
+    room: 'Location',
+    venue: 'Venue',
+    toilet: 'Facilities',
+    lift: 'Facilities',
+  },
+  noFloors: {
+    title: 'No map yet',
+    message: 'The floor plans appear here as soon as they are ready.',
+  },
+  noFeatures: { title: 'Nothing marked here', message: 'Try another floor or wing.' },
+  planMissing: {
+    title: 'This plan isn’t saved yet',
+    message: 'Connect once to fetch it. The list still shows what’s on this floor.',
+    action: 'See the list',
+  },
+};
