@@ -82,7 +82,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
       const museumDate = new Date().toLocaleDateString('en-CA', { timeZone: 'Europe/London' });
       await phone.openApp('/whats-on');
 
-      await phone.press('Pick dates', 'radio');
+      await phone.press('Pick dates');
 
       await expect(phone.page.getByLabel('From', { exact: true })).toHaveValue(museumDate);
     });

@@ -15,7 +15,7 @@ defineScene('whats-on-upcoming', (phone) => openListing(phone, '/whats-on?tab=up
 
 defineScene('whats-on-pick-dates', async (phone) => {
   await openListing(phone, '/whats-on?tab=events');
-  await phone.press('Pick dates', 'radio');
+  await phone.press('Pick dates');
 });
 
 defineScene('whats-on-empty-offline', async (phone) => {
@@ -53,4 +53,11 @@ defineScene('dine-and-shop-long-text', async (phone) => {
 defineScene('dine-and-shop-empty', async (phone) => {
   await removeContent(phone);
   await openListing(phone, '/dine-and-shop');
+});
+
+defineScene('whats-on-range', async (phone) => {
+  await openListing(phone, '/whats-on?tab=events');
+  await phone.press('Pick dates');
+  await phone.page.getByLabel('To', { exact: true }).fill(`${new Date().getFullYear() + 1}-01-31`);
+  await phone.press('Show these dates');
 });

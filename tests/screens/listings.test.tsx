@@ -91,7 +91,7 @@ describe('What’s On', () => {
 
   test('a picked range includes both of its ends', async () => {
     const { device } = await renderWithCatalog('/whats-on?tab=events', { events });
-    await press('Pick dates', 'radio');
+    await press('Pick dates');
 
     await press(/^From, /);
     await perform(() => device.datePicker.confirmDialog(new Date('2027-01-16T12:00:00Z')));
@@ -105,7 +105,7 @@ describe('What’s On', () => {
 
   test('a start after the end moves the end with it', async () => {
     const { device } = await renderApp('/whats-on');
-    await press('Pick dates', 'radio');
+    await press('Pick dates');
 
     await press(/^From, /);
     await perform(() => device.datePicker.confirmDialog(new Date('2027-06-30T23:30:00Z')));

@@ -15,15 +15,15 @@ import { sizes, spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
 type Props = {
-  initialRange: ClosedDateRange;
+  initialRange: ClosedDateRange | null;
   onApply(range: ClosedDateRange): void;
   onClose(): void;
 };
 
 export function DateRangeSheet({ initialRange, onApply, onClose }: Props) {
   const today = useMuseumDate();
-  const [pickedStartDate, setPickedStartDate] = useState(initialRange.startDate);
-  const [pickedEndDate, setPickedEndDate] = useState(initialRange.endDate);
+  const [pickedStartDate, setPickedStartDate] = useState(initialRange?.startDate ?? today);
+  const [pickedEndDate, setPickedEndDate] = useState(initialRange?.endDate ?? today);
   const startDate = getLaterDate(pickedStartDate, today);
   const endDate = getLaterDate(pickedEndDate, startDate);
 

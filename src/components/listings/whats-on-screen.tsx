@@ -5,6 +5,7 @@ import { SyncStatus } from '@/components/catalog/sync-status';
 import { useCatalogRefreshControl } from '@/components/catalog/use-catalog-refresh-control';
 import { Screen, useScreenContentStyle } from '@/components/navigation/screen';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useMuseumDate } from '@/hooks/use-app-status';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -20,6 +21,7 @@ import { spacing } from '@/theme/metrics';
 import type { Exhibition, MuseumEvent } from '@/types/catalog';
 
 import { DateFilterChips } from './date-filter-chips';
+import { DateRangeSheet } from './date-range-sheet';
 import { EventRow } from './event-row';
 import { ExhibitionCard } from './exhibition-card';
 import { describeDay } from './listing-text';
@@ -36,10 +38,21 @@ type Row = { key: string } & (
 export function WhatsOnScreen({ initialTab }: { initialTab?: string }) {
   const [tab, setTab] = useState<Tab>(TABS.find((name) => name === initialTab) ?? 'exhibitions');
   const [filter, setFilter] = useState<DateFilter>('any');
+  const [isPickingDates, setIsPickingDates] = useState(false);
   const rows = useListingRows(tab, filter);
 
   return (
-    <Screen title={listingStrings.title}>
+    <Screen
+      title={listingStrings.title}
+      actions={
+        <IconButton
+          icon="calendar-outline"
+          variant="glass"
+          label={listingStrings.pickDates}
+          onPress={() => setIsPickingDates(true)}
+        />
+      }
+    >
       <FlatList
         data={rows}
         renderItem={({ item }) => <ListingRow row={item} />}
@@ -53,7 +66,11 @@ export function WhatsOnScreen({ initialTab }: { initialTab?: string }) {
               getLabel={(name) => listingStrings.tabs[name]}
               onSelect={setTab}
             />
-            <DateFilterChips filter={filter} onChange={setFilter} />
+            <DateFilterChips
+              filter={filter}
+              onChange={setFilter}
+              onEditRange={() => setIsPickingDates(true)}
+            />
           </View>
         }
         ListEmptyComponent={
@@ -61,6 +78,16 @@ export function WhatsOnScreen({ initialTab }: { initialTab?: string }) {
         }
         ListFooterComponent={SyncStatus}
       />
+      {isPickingDates && (
+        <DateRangeSheet
+          initialRange={typeof filter === 'object' ? filter : null}
+          onApply={(range) => {
+            setIsPickingDates(false);
+            setFilter(range);
+          }}
+          onClose={() => setIsPickingDates(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Button, Platform, TurboModuleRegistry } from 'react-native';
 
-const dialogModule = { open: jest.fn() };
+const dialogModule = { getConstants: () => ({}), open: jest.fn() };
 const { getEnforcing } = TurboModuleRegistry;
 jest
   .spyOn(TurboModuleRegistry, 'getEnforcing')

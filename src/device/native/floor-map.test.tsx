@@ -6,6 +6,7 @@ import { Platform, TurboModuleRegistry, View } from 'react-native';
 import type { FloorMapHandle, FloorMapProps } from '../floor-map';
 
 const nativeModule = {
+  getConstants: () => ({}),
   setStop: jest.fn(),
   setLogLevel: jest.fn(),
   onLog: () => ({ remove: jest.fn() }),
