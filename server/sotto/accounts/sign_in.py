@@ -59,7 +59,8 @@ class SignInService:
     client_address: str
 
     @run_in_threads(MAIL_THREADS)
-    def send_code(self, email: str) -> None:
+    def send_code(self, email: str) -> str:
+        """Mail a new code, and return the normalised `email`."""
         email = normalize_email(email)
         CODE_REQUESTS_PER_EMAIL.record_attempt(self.database, email)
         CODE_REQUESTS_PER_ADDRESS.record_attempt(self.database, self.client_address)
@@ -75,6 +76,7 @@ class SignInService:
         with self.database.session_factory.begin() as session:
             codes.store_code(session, email, codes.hash_code(self.secret_key, email, code))
         delete_expired_rows(self.database, SignInCode.email, SignInCode.expires_at)
+        return email
 
     @run_in_threads(SIGN_IN_THREADS)
     def sign_in_with_code(
@@ -82,11 +84,11 @@ class SignInService:
     ) -> SignInResult:
         email = normalize_email(email)
         self._record_attempt(CODE_ATTEMPTS_PER_EMAIL, email)
+        code_hash = codes.hash_code(self.secret_key, email, code)
         with self.database.session_factory() as session:
+            # Gap locks would make the sign-ups of different emails deadlock.
             session.connection(execution_options={"isolation_level": "READ COMMITTED"})
-            if not codes.consume_code(
-                session, email, codes.hash_code(self.secret_key, email, code)
-            ):
+            if not codes.consume_code(session, email, code_hash):
                 session.commit()
                 raise InvalidCodeError
             existing_user = session.scalar(select(User).filter_by(email=email).with_for_update())

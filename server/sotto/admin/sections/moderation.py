@@ -1,3 +1,0 @@
-from sotto.admin.section import Section
-
-section = Section()

@@ -1,0 +1,13 @@
+{% extends "website/form_layout.html" %}
+{% from "web/macros.html" import render_field with context %}
+
+{% block title %}Sign in{% endblock %}
+{% block introduction %}Forgotten your password? Sign in with a code, then choose a new one.{% endblock %}
+{% block fields %}
+{{ render_field(form.email, autocomplete="username", autofocus=true) }}
+{{ render_field(form.password, autocomplete="current-password") }}
+<div class="stack tight">
+  <button class="button primary">Sign in</button>
+  <a class="button quiet" href="/account/sign-in">Use a code instead</a>
+</div>
+{% endblock %}
