@@ -1,3 +1,104 @@
-from sotto.admin.section import Section
+from collections.abc import Mapping
+from contextlib import suppress
+from datetime import date
 
-section = Section()
+from sqlalchemy import Select, and_, or_, select
+from wtforms import DateField, EmailField, Field, SelectField
+from wtforms.validators import Optional, ValidationError
+
+from sotto.accounts.models import MAX_MEMBER_NO_LENGTH, Membership, MembershipTier
+from sotto.admin.context import RequestContext, format_date
+from sotto.admin.fields.form import RecordForm
+from sotto.admin.fields.text import define_text_field
+from sotto.admin.records.resource import ListFilter, Resource, Row
+from sotto.admin.records.routes import build_resource_router
+from sotto.admin.section import NavigationEntry, NavigationGroup, Section
+from sotto.email_addresses import InvalidEmailError, normalize_email
+
+EXPIRY_YEARS = range(1900, 2200)
+
+
+def normalize_valid_email(text: str | None) -> str | None:
+    """Leave invalid text as it was typed, for `validate_email` to report."""
+    with suppress(InvalidEmailError):
+        return normalize_email(text or "")
+    return text
+
+
+class MembershipForm(RecordForm):
+    email = EmailField(
+        "Email",
+        filters=[normalize_valid_email],
+        description="The card appears in the app when they sign in with this email, now or later.",
+    )
+    tier = SelectField(
+        "Tier",
+        choices=[(tier.value, tier.capitalize()) for tier in MembershipTier],
+        coerce=MembershipTier,
+    )
+    member_no = define_text_field(
+        "Member number",
+        MAX_MEMBER_NO_LENGTH,
+        is_required=True,
+        description="The QR code on the member card holds this number.",
+    )
+    expires_on = DateField(
+        "Expiry date",
+        [Optional()],
+        description="The last valid day. Leave it empty for a life membership.",
+    )
+
+    def validate_email(self, field: Field) -> None:
+        try:
+            email = normalize_email(field.data or "")
+        except InvalidEmailError as error:
+            raise ValidationError(error.message) from error
+        if self.find_duplicate(Membership.email, email):
+            raise ValidationError("This email already has a membership. Search for it to edit it.")
+
+    def validate_expires_on(self, field: Field) -> None:
+        if isinstance(field.data, date) and field.data.year not in EXPIRY_YEARS:
+            raise ValidationError("Enter the year with all four digits.")
+
+
+class MembershipResource(Resource[Membership]):
+    model = Membership
+    slug = "memberships"
+    singular_name = "membership"
+    plural_name = "Memberships"
+    description = "A membership belongs to an email, so you can add it before the account exists."
+    icon = "card"
+    form_class = MembershipForm
+    search_columns = (Membership.email, Membership.member_no)
+    column_headings = ("Tier", "Expiry date", "Status")
+    list_template = "admin/memberships/list.html"
+
+    def get_title(self, record: Membership) -> str:
+        return record.email
+
+    def select_records(self) -> Select[Membership]:
+        return select(Membership).order_by(Membership.email)
+
+    def build_record(self, context: RequestContext) -> Membership:
+        return Membership(tier=MembershipTier.FRIEND)
+
+    def describe_row(self, context: RequestContext, record: Membership) -> Row:
+        expiry = format_date(record.expires_on) if record.expires_on else "Never"
+        status = record.get_status(context.today)
+        return Row(record.member_no, [record.tier.capitalize(), expiry, status.capitalize()])
+
+    def build_filters(self, context: RequestContext) -> Mapping[str, ListFilter]:
+        has_tier = Membership.tier != MembershipTier.NONE
+        is_expired = Membership.expires_on < context.today
+        is_current = or_(Membership.expires_on.is_(None), ~is_expired)
+        return {
+            "active": ListFilter("Active", and_(has_tier, is_current)),
+            "expired": ListFilter("Expired", and_(has_tier, is_expired)),
+        }
+
+
+resource = MembershipResource()
+section = Section(
+    build_resource_router(resource),
+    [NavigationEntry(resource.plural_name, resource.url, resource.icon, NavigationGroup.VISITORS)],
+)
