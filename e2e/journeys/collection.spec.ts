@@ -22,7 +22,9 @@ test('/sync does not reveal the code of an app-only work', async ({ request }) =
   expect(body).not.toContain(SAMPLE_CODES.harbourmastersCat.replace('GX:', ''));
 });
 
-test('a visitor finds a work by its accession number and listens to its stop', async ({ phone }) => {
+test('a visitor finds a work by its accession number and listens to its stop', async ({
+  phone,
+}) => {
   await phone.openApp('/search');
   await searchFor(phone, '1987.14.2');
   await phone.press(/^Red Sails at Evening/);

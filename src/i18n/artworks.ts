@@ -5,7 +5,7 @@ export const artworkStrings = {
     [artist, year].filter(Boolean).join(', '),
   exclusive: 'App-only work',
   noImage: 'No picture of this work yet',
-  openZoom: (description: string) => `Look closer: ${description}`,
+  openZoom: 'Look closer',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   listen: 'Listen',

@@ -79,7 +79,12 @@ describe('Artwork Detail', () => {
   });
 
   test('hides the stop, location and exhibition once the exhibition has ended', async () => {
-    const artwork = buildArtwork({ id: 'wall', title: 'Wall', exhibitionId: 'salt', stopId: 'stop-901' });
+    const artwork = buildArtwork({
+      id: 'wall',
+      title: 'Wall',
+      exhibitionId: 'salt',
+      stopId: 'stop-901',
+    });
     await renderApp('/artwork/wall', createDeviceWithArtworks([artwork]));
 
     expect(screen.getByRole('heading', { name: 'Wall' })).toBeOnTheScreen();
@@ -136,12 +141,15 @@ describe('a locked work', () => {
     expect(screen.getByText("No results for 'harbourmaster'")).toBeOnTheScreen();
   });
 
-  test.each(['/search', '/search?exhibitionId=harbour'])('cannot be reached by browsing %s', async (url) => {
-    await renderApp(url);
+  test.each(['/search', '/search?exhibitionId=harbour'])(
+    'cannot be reached by browsing %s',
+    async (url) => {
+      await renderApp(url);
 
-    expect(screen.getByText('1 work')).toBeOnTheScreen();
-    expect(screen.queryByText(LOCKED_TITLE)).toBeNull();
-  });
+      expect(screen.getByText('1 work')).toBeOnTheScreen();
+      expect(screen.queryByText(LOCKED_TITLE)).toBeNull();
+    },
+  );
 
   test('cannot be reached from a tour', async () => {
     await renderApp('/tour/old', createDeviceWithLockedStop());

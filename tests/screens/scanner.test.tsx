@@ -202,7 +202,9 @@ describe('scanning', () => {
 
   test('a code published since the last sync opens its artwork', async () => {
     const { device, server, getPathname } = await renderApp('/scan');
-    server.publishChanges({ artworks: [buildArtwork({ id: 'new', title: 'New', qrCode: 'NEW23456' })] });
+    server.publishChanges({
+      artworks: [buildArtwork({ id: 'new', title: 'New', qrCode: 'NEW23456' })],
+    });
 
     await scanCode(device, 'GX:NEW23456');
 
@@ -211,7 +213,9 @@ describe('scanning', () => {
 
   test('a slow lookup does not navigate after the visitor has left', async () => {
     const { device, server, getPathname } = await renderApp('/scan');
-    server.publishChanges({ artworks: [buildArtwork({ id: 'new', title: 'New', qrCode: 'NEW23456' })] });
+    server.publishChanges({
+      artworks: [buildArtwork({ id: 'new', title: 'New', qrCode: 'NEW23456' })],
+    });
     server.delayMs = 5000;
     await scanCode(device, 'GX:NEW23456');
 

@@ -70,7 +70,9 @@ describe('results', () => {
   });
 
   test('of a long group are collapsed until "Show more"', async () => {
-    const events = [1, 2, 3, 4, 5].map((index) => buildEvent({ id: `talk-${index}`, title: `Sails talk ${index}` }));
+    const events = [1, 2, 3, 4, 5].map((index) =>
+      buildEvent({ id: `talk-${index}`, title: `Sails talk ${index}` }),
+    );
     await renderApp('/search', new FakeDevice(new FakeApiServer(buildCatalog({ events }))));
     await typeQuery('sails');
     expect(screen.getAllByText(/^Sails talk/)).toHaveLength(4);

@@ -56,5 +56,5 @@ export const previewCamera: Camera = { usePermission, ScannerView };
 
 const styles = StyleSheet.create({
   wall: { position: 'absolute', inset: 0, alignItems: 'center' },
-  label: { position: 'absolute', top: '30%' },
+  label: { position: 'absolute', top: '29%' },
 });

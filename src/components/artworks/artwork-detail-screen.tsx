@@ -90,7 +90,7 @@ export function ArtworkDetailScreen({ artwork }: { artwork: Artwork }) {
 const useStyles = createStylesHook((colors) => ({
   wall: { flex: 1, backgroundColor: colors.surface },
   scroll: { backgroundColor: colors.background },
-  picture: { alignItems: 'center', paddingBottom: spacing.xl, backgroundColor: colors.surface },
+  picture: { alignItems: 'center', backgroundColor: colors.surface },
   content: { gap: spacing.lg, paddingTop: spacing.gutter },
   caption: { gap: spacing.xs },
 }));

@@ -1,14 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CatalogImage } from '@/components/catalog/catalog-image';
 import { useScreenContentStyle } from '@/components/navigation/screen';
-import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { artworkStrings } from '@/i18n/artworks';
-import { radii, spacing } from '@/theme/metrics';
+import { spacing } from '@/theme/metrics';
 import type { Artwork } from '@/types/catalog';
+
+import { ArtworkCell } from './artwork-cell';
 
 const MIN_COLUMN_COUNT = 2;
 const MIN_CELL_WIDTH = 180;
@@ -40,7 +37,7 @@ export function ArtworkGrid({ artworks, header, footer, emptyState, renderCorner
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <View style={{ width: cellWidth }}>
-          <ArtworkCell artwork={item} />
+          <ArtworkCell artwork={item} width={cellWidth} />
           {renderCornerControl && <View style={styles.corner}>{renderCornerControl(item)}</View>}
         </View>
       )}
@@ -55,28 +52,7 @@ export function ArtworkGrid({ artworks, header, footer, emptyState, renderCorner
   );
 }
 
-function ArtworkCell({ artwork }: { artwork: Artwork }) {
-  const byline = artworkStrings.byline(artwork);
-  return (
-    <Touchable
-      aria-label={[artwork.title, byline].filter(Boolean).join(', ')}
-      onPress={() => router.push(`/artwork/${artwork.id}`)}
-      style={styles.cell}
-    >
-      <CatalogImage image={artwork} size="thumbnail" isDecorative style={styles.image} />
-      <Text variant="smallLabel" numberOfLines={2}>
-        {artwork.title}
-      </Text>
-      <Text variant="caption" tone="secondaryText" numberOfLines={2}>
-        {byline}
-      </Text>
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { gap: spacing.md },
-  cell: { gap: spacing.xxs, paddingBottom: spacing.sm },
-  image: { width: '100%', aspectRatio: 1, marginBottom: spacing.sm, borderRadius: radii.lg },
   corner: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -40,13 +40,16 @@ export function ArtworkPicture({ artwork }: { artwork: Artwork }) {
   return (
     <>
       <Touchable
-        aria-label={artworkStrings.openZoom(imageDetails.altText || artwork.title)}
+        aria-label={`${artworkStrings.openZoom}: ${imageDetails.altText || artwork.title}`}
         onPress={() => setIsZoomOpen(true)}
         style={styles.target}
       >
         <CatalogImage image={artwork} size="full" isDecorative style={[size, styles.image]} />
         <View style={styles.zoomHint}>
-          <Icon name="expand-outline" size={16} />
+          <Icon name="expand-outline" size={14} tone="secondaryText" />
+          <Text variant="captionLabel" tone="secondaryText">
+            {artworkStrings.openZoom}
+          </Text>
         </View>
       </Touchable>
       {isZoomOpen && (
@@ -66,30 +69,18 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     marginHorizontal: spacing.gutter,
+    marginBottom: spacing.gutter,
     padding: spacing.xxl,
     borderRadius: radii.sm,
     borderWidth: 1,
     borderColor: colors.accentBorder,
   },
-  // A scroll painting can be thinner than a touch target.
-  target: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  target: { minHeight: sizes.touchTarget, alignItems: 'center' },
   image: { boxShadow: shadows.floating },
   zoomHint: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: -spacing.lg,
-    width: spacing.xxl,
-    height: spacing.xxl,
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.glass,
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
   },
 }));

@@ -22,7 +22,6 @@ const SILHOUETTE_HEIGHT = 168;
 /** Shows only the silhouette and the gallery: nothing that names or describes the work. */
 export function LockedWorkCard({ artwork }: { artwork: Artwork }) {
   const { exhibition, pinId, location } = useArtworkPlacement(artwork);
-  const whereabouts = joinDetails(exhibition?.title, location);
   const silhouette = { imageUrl: artwork.silhouetteUrl, imageDetails: artwork.silhouetteDetails };
   const silhouetteUri = useMediaUri(getImageFile(silhouette, 'thumbnail'));
 
@@ -49,16 +48,21 @@ export function LockedWorkCard({ artwork }: { artwork: Artwork }) {
       <View style={styles.caption}>
         <View style={styles.texts}>
           <Text variant="label">{unlockStrings.hint}</Text>
-          {whereabouts !== '' && (
+          {exhibition && (
+            <Text variant="small" tone="accent">
+              {exhibition.title}
+            </Text>
+          )}
+          {location !== undefined && (
             <Text variant="small" tone="secondaryText">
-              {whereabouts}
+              {location}
             </Text>
           )}
         </View>
         {pinId !== undefined && (
           <IconButton
             icon="location-outline"
-            label={`${artworkStrings.showOnMap}: ${whereabouts}`}
+            label={joinDetails(artworkStrings.showOnMap, exhibition?.title)}
             variant="glass"
             tone="accent"
             onPress={() => router.push({ pathname: '/locate', params: { pinId } })}

@@ -16,6 +16,8 @@ import { ArtworkIndexFallback } from './artwork-index-fallback';
 import { LockedWorkCard } from './locked-work-card';
 import { ScanButton } from './scan-button';
 
+const COVER_HEIGHT = 340;
+
 export function UnlockedWorksScreen() {
   const works = useExclusiveWorks();
   const contentStyle = useScreenContentStyle();
@@ -47,6 +49,7 @@ export function UnlockedWorksScreen() {
           ) : (
             <CoverCard
               image={artwork}
+              style={styles.cover}
               badge={unlockStrings.unlocked}
               title={artwork.title}
               details={artworkStrings.byline(artwork)}
@@ -83,4 +86,7 @@ function UnlockProgress({
   );
 }
 
-const styles = StyleSheet.create({ progress: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  progress: { gap: spacing.md },
+  cover: { minHeight: COVER_HEIGHT },
+});

@@ -4,39 +4,34 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { commonStrings } from '@/i18n/common';
 import { brandColors } from '@/theme/colors';
-import { spacing } from '@/theme/metrics';
+import { radii, spacing } from '@/theme/metrics';
 
-const MIN_SIDE = 140;
+const MIN_SIDE = 120;
 const MAX_SIDE = 250;
-const CORNERS_PATH =
-  'M2 22V12A10 10 0 0 1 12 2H22 M78 2H88A10 10 0 0 1 98 12V22 M98 78V88A10 10 0 0 1 88 98H78 M22 98H12A10 10 0 0 1 2 88V78';
+const MARGIN = spacing.sm;
+const RADIUS = radii.xxl;
+const CORNER_ARM_LENGTH = 20;
 
-/** The square to aim at. It takes the height that the controls leave. */
+/** The clear square to aim at, in a dimmed area that takes the height the controls leave. */
 export function ScanFrame({ isBusy }: { isBusy: boolean }) {
-  const [side, setSide] = useState(MIN_SIDE);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const side = Math.max(MIN_SIDE, Math.min(width - 2 * MARGIN, height - 2 * MARGIN, MAX_SIDE));
+  const square = { x: (width - side) / 2, y: (height - side) / 2, width: side, height: side };
+
   return (
-    <View
-      style={styles.area}
-      onLayout={({ nativeEvent: { layout } }) =>
-        setSide(Math.min(layout.width, layout.height, MAX_SIDE))
-      }
-    >
-      <View aria-hidden style={styles.frame}>
-        <Svg width={side} height={side} viewBox="0 0 100 100" fill="none">
-          <Rect
-            x={2}
-            y={2}
-            width={96}
-            height={96}
-            rx={10}
-            stroke={brandColors.white}
-            strokeOpacity={0.3}
-            strokeWidth={0.4}
-          />
+    <View style={styles.area} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Svg width={width} height={height} fill="none">
           <Path
-            d={CORNERS_PATH}
+            d={`M0 0H${width}V${height}H0Z ${buildSquarePath(square.x, square.y, side, 'l')}`}
+            fill={brandColors.backdrop}
+            fillRule="evenodd"
+          />
+          <Rect {...square} rx={RADIUS} stroke={brandColors.white} strokeOpacity={0.4} />
+          <Path
+            d={buildSquarePath(square.x, square.y, side, 'm')}
             stroke={brandColors.gold}
-            strokeWidth={1.8}
+            strokeWidth={4}
             strokeLinecap="round"
           />
         </Svg>
@@ -44,7 +39,7 @@ export function ScanFrame({ isBusy }: { isBusy: boolean }) {
       {isBusy && (
         <ActivityIndicator
           size="large"
-          color={brandColors.white}
+          color={brandColors.gold}
           aria-label={commonStrings.loading}
         />
       )}
@@ -52,15 +47,25 @@ export function ScanFrame({ isBusy }: { isBusy: boolean }) {
   );
 }
 
+/** Draws a rounded square clockwise. The `edgeCommand` "m" skips its edges, leaving the corners. */
+function buildSquarePath(x: number, y: number, side: number, edgeCommand: 'l' | 'm'): string {
+  const arm = CORNER_ARM_LENGTH;
+  const edge = side - 2 * (RADIUS + arm);
+  const arc = `a${RADIUS} ${RADIUS} 0 0 1`;
+  return [
+    `M${x} ${y + RADIUS + arm}`,
+    `v${-arm} ${arc} ${RADIUS} ${-RADIUS} h${arm} ${edgeCommand}${edge} 0`,
+    `h${arm} ${arc} ${RADIUS} ${RADIUS} v${arm} ${edgeCommand}0 ${edge}`,
+    `v${arm} ${arc} ${-RADIUS} ${RADIUS} h${-arm} ${edgeCommand}${-edge} 0`,
+    `h${-arm} ${arc} ${-RADIUS} ${-RADIUS} v${-arm}`,
+  ].join(' ');
+}
+
 const styles = StyleSheet.create({
   area: {
     flexGrow: 1,
-    minHeight: MIN_SIDE,
+    minHeight: MIN_SIDE + 2 * MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
-    marginHorizontal: spacing.gutter,
-    // The caption below starts with a transparent fade, which the frame may share.
-    marginBottom: -spacing.xxl,
   },
-  frame: { position: 'absolute' },
 });

@@ -1,9 +1,7 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { PictureCaption } from '@/components/catalog/picture-caption';
 import { ScreenHeader } from '@/components/navigation/screen-header';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -31,7 +29,6 @@ export function Viewfinder({ isActive, onError }: Props) {
   const [isTorchEnabled, setIsTorchEnabled] = useState(false);
   if (!isActive && isTorchEnabled) setIsTorchEnabled(false);
 
-  const [clear, dense, densest] = brandColors.pictureScrim;
   return (
     <ColorSchemeContext value="dark">
       <View style={styles.screen}>
@@ -41,11 +38,7 @@ export function Viewfinder({ isActive, onError }: Props) {
             <ScannerView isTorchEnabled={isTorchEnabled} onScan={handleScan} onError={onError} />
           </>
         )}
-        <LinearGradient
-          colors={[densest, dense, clear]}
-          locations={[0, 0.7, 1]}
-          style={styles.header}
-        >
+        <View style={styles.dimmed}>
           <ScreenHeader title={scannerStrings.title}>
             <IconButton
               role="switch"
@@ -58,10 +51,10 @@ export function Viewfinder({ isActive, onError }: Props) {
               onPress={() => setIsTorchEnabled(!isTorchEnabled)}
             />
           </ScreenHeader>
-        </LinearGradient>
+        </View>
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <ScanFrame isBusy={isChecking} />
-          <PictureCaption style={[styles.caption, { paddingBottom }]}>
+          <View style={[styles.dimmed, styles.caption, { paddingBottom }]}>
             <View style={styles.instruction}>
               <Text variant="subtitle" isCentered aria-live="polite">
                 {isChecking ? scannerStrings.checking : scannerStrings.instruction}
@@ -71,7 +64,7 @@ export function Viewfinder({ isActive, onError }: Props) {
               </Text>
             </View>
             <ManualEntryButtons />
-          </PictureCaption>
+          </View>
         </ScrollView>
       </View>
     </ColorSchemeContext>
@@ -80,9 +73,9 @@ export function Viewfinder({ isActive, onError }: Props) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colorsByScheme.dark.background },
-  header: { paddingBottom: spacing.lg },
+  dimmed: { backgroundColor: brandColors.backdrop },
   enabledTorch: { backgroundColor: brandColors.gold },
   content: { flexGrow: 1 },
   caption: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
-  instruction: { gap: spacing.xs, marginBottom: spacing.sm },
+  instruction: { gap: spacing.xs, marginVertical: spacing.sm },
 });

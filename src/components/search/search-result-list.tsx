@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { SectionList } from 'react-native';
 
 import { ArtworkIndexFallback } from '@/components/artworks/artwork-index-fallback';
@@ -11,12 +11,14 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useArtworkIndex } from '@/hooks/use-catalog';
 import { useSearchResults } from '@/hooks/use-search';
 import { searchStrings } from '@/i18n/search';
-import type { SearchGroup, SearchKind } from '@/lib/search/catalog-search';
+import type { SearchGroup, SearchKind, SearchRecord } from '@/lib/search/catalog-search';
 
 import { ResultsSkeleton } from './results-skeleton';
 import { SearchResultRow } from './search-result-row';
 
 const COLLAPSED_ROW_COUNT = 4;
+
+type Section = { group: SearchGroup };
 
 type Props = { query: string; onOpenResult(): void; onBrowse(): void };
 
@@ -27,6 +29,11 @@ export function SearchResultList({ query, onOpenResult, onBrowse }: Props) {
   const groups = results?.groups ?? [];
   const totalCount = groups.reduce((sum, group) => sum + group.totalCount, 0);
   useAnnouncement(results && searchStrings.resultCount(totalCount));
+
+  const listRef = useRef<SectionList<SearchRecord, Section>>(null);
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [results?.query]);
 
   // The last group pushes no other out of view, so it is never collapsed.
   const sections = groups.map((group, index) => {
@@ -48,8 +55,7 @@ export function SearchResultList({ query, onOpenResult, onBrowse }: Props) {
 
   return (
     <SectionList
-      // A new search starts at the top.
-      key={results?.query}
+      ref={listRef}
       sections={sections}
       keyExtractor={({ record }) => record.id}
       renderItem={({ item }) => <SearchResultRow result={item} onOpen={onOpenResult} />}

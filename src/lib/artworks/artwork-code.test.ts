@@ -8,12 +8,17 @@ test.each([
   expect(parseQrPayload(payload)).toBe(expectedCode);
 });
 
-test.each(['', 'ABC234', 'GX:', 'GX:ABC23', 'GX:ABCDEFGH23456', 'GX:../you', 'https://example.com/GX:ABC234'])(
-  'treats the payload %j as foreign',
-  (payload) => {
-    expect(parseQrPayload(payload)).toBeNull();
-  },
-);
+test.each([
+  '',
+  'ABC234',
+  'GX:',
+  'GX:ABC23',
+  'GX:ABCDEFGH23456',
+  'GX:../you',
+  'https://example.com/GX:ABC234',
+])('treats the payload %j as foreign', (payload) => {
+  expect(parseQrPayload(payload)).toBeNull();
+});
 
 test.each([
   [' abc 234 ', 'ABC234'],

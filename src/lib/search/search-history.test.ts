@@ -1,9 +1,18 @@
-import { addSearchEntry, deleteSearchEntries, EMPTY_SEARCH_HISTORY, MAX_HISTORY_DELETION_COUNT, type SearchHistory } from './search-history';
+import {
+  addSearchEntry,
+  deleteSearchEntries,
+  EMPTY_SEARCH_HISTORY,
+  MAX_HISTORY_DELETION_COUNT,
+  type SearchHistory,
+} from './search-history';
 
 const NOW = new Date('2027-01-11T11:00:00.000Z');
 
 function buildHistory(queries: string[]): SearchHistory {
-  return queries.reduce((history, query) => addSearchEntry(history, query, NOW), EMPTY_SEARCH_HISTORY);
+  return queries.reduce(
+    (history, query) => addSearchEntry(history, query, NOW),
+    EMPTY_SEARCH_HISTORY,
+  );
 }
 
 test('moves a duplicate to the front, ignoring case and spacing', () => {
@@ -30,7 +39,10 @@ test('drops the deletion of a query that is searched again', () => {
 });
 
 test('evicts the oldest deletion beyond the limit', () => {
-  const queries = Array.from({ length: MAX_HISTORY_DELETION_COUNT }, (_, index) => `query ${index}`);
+  const queries = Array.from(
+    { length: MAX_HISTORY_DELETION_COUNT },
+    (_, index) => `query ${index}`,
+  );
   const history = deleteSearchEntries(EMPTY_SEARCH_HISTORY, ['oldest'], NOW);
 
   const { deletions } = deleteSearchEntries(history, queries, NOW);
