@@ -18,7 +18,7 @@ import { SearchResultRow } from './search-result-row';
 
 const COLLAPSED_ROW_COUNT = 4;
 
-type Section = { group: SearchGroup };
+type Section = { group: SearchGroup; data: SearchRecord[] };
 
 type Props = { query: string; onOpenResult(): void; onBrowse(): void };
 
