@@ -27,6 +27,7 @@ export default function RootLayout() {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen
             name="player"
+            dangerouslySingular
             options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
           />
         </Stack>

@@ -190,3 +190,14 @@ describe('Building history tour', () => {
     expect(screen.getByRole('slider', { name: /^Compare/ })).toHaveAccessibilityValue({ now: 75 });
   });
 });
+
+test('returning to the player from another screen does not stack a second player', async () => {
+  const app = await playStop('Red Sails');
+  await press('About this artwork');
+  await press(/^Open player/);
+
+  await press('Minimise player');
+  await press('Back');
+
+  expect(app.getPathname()).toBe('/tour/harbour-tour');
+});
