@@ -75,7 +75,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
     test('an event shows the museum’s time', async ({ phone }) => {
       await phone.openApp('/event/painting-the-dark');
 
-      await expect(phone.findText('Tomorrow, 14:00 – 15:00')).toBeVisible();
+      await expect(phone.findControl('When, Tomorrow, 14:00 – 15:00', 'group')).toBeVisible();
     });
 
     test('the date picker starts on the museum’s date', async ({ phone }) => {

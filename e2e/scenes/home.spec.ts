@@ -4,9 +4,9 @@ import { changeCatalog, lengthenListings, removeContent } from '../support/catal
 import type { Phone } from '../support/phone';
 import { defineScene } from '../support/scene';
 
-async function openHome(phone: Phone, utcTime = '11:30') {
+async function openHome(phone: Phone) {
   const date = new Date().toISOString().slice(0, 10);
-  await phone.page.clock.setFixedTime(`${date}T${utcTime}:00Z`);
+  await phone.page.clock.setFixedTime(`${date}T11:30:00Z`);
   await phone.openApp();
   await expect(phone.findText(/^Good /)).toBeVisible();
 }
@@ -15,7 +15,7 @@ function scrollToCenter(locator: Locator) {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
-defineScene('home', (phone) => openHome(phone));
+defineScene('home', openHome);
 
 defineScene('home-events', async (phone) => {
   await openHome(phone);

@@ -26,9 +26,14 @@ defineScene('map-exhibition', async (phone) => {
   await phone.page.getByTestId('pin-harbour-stories').click();
 });
 
-defineScene('map-list-offline', async (phone) => {
+defineScene('map-offline', async (phone) => {
   await openMap(phone);
-  await phone.simulate({ isOffline: true });
+  await phone.cutConnection();
+  await phone.press('Floor 4', 'radio');
+});
+
+defineScene('map-list', async (phone) => {
+  await openMap(phone);
   await phone.press('Show as a list');
 });
 

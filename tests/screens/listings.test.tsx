@@ -185,7 +185,7 @@ describe('Detail', () => {
 
     await renderWithCatalog('/event/talk', { events: [event] });
 
-    expect(screen.getByText(expectedText)).toBeVisible();
+    expect(screen.getByLabelText(`When, ${expectedText}`)).toBeVisible();
   });
 
   test.each([

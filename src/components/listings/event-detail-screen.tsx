@@ -18,7 +18,7 @@ export function EventDetailScreen({ event }: { event: MuseumEvent }) {
       eyebrow={joinDetails(listingStrings.event, hasStarted && listingStrings.onNow)}
       schedule={{
         label: listingStrings.facts.time,
-        text: describeEventSchedule(event, museum, today),
+        ...describeEventSchedule(event, museum, today),
       }}
       pinId={event.locationPinId}
       description={event.description}

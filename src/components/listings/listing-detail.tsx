@@ -20,7 +20,7 @@ import { describeFloorAndWing } from './listing-text';
 type Props = {
   listing: Exhibition | MuseumEvent;
   eyebrow: string;
-  schedule: { label: string; text: string };
+  schedule: { label: string; text: string; note?: string };
   pinId: string;
   description: string;
   /** Without one, "Show on map" is the main button. */

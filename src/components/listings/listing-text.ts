@@ -47,11 +47,15 @@ export function describeEventTimes(event: MuseumEvent, museum: Museum): string {
   return listingStrings.span(describeInstant(event.startsAt), describeInstant(event.endsAt));
 }
 
-/** Returns "Tomorrow, 14:00 – 15:30". */
-export function describeEventSchedule(event: MuseumEvent, museum: Museum, today: string): string {
+/** Returns the day with the times as a note, or one span for an event of several days. */
+export function describeEventSchedule(
+  event: MuseumEvent,
+  museum: Museum,
+  today: string,
+): { text: string; note?: string } {
   const times = describeEventTimes(event, museum);
-  if (!isSingleDayEvent(event, museum)) return times;
-  return `${describeDay(getEventDates(event, museum).startDate, today)}, ${times}`;
+  if (!isSingleDayEvent(event, museum)) return { text: times };
+  return { text: describeDay(getEventDates(event, museum).startDate, today), note: times };
 }
 
 /** Returns "Floor 2 · Wing A, Old Courthouse". */

@@ -1,15 +1,18 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
+import { SyncStatus } from '@/components/catalog/sync-status';
 import { IconButton } from '@/components/ui/icon-button';
+import { useIsOnline } from '@/hooks/use-app-status';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useServices } from '@/hooks/use-services';
 import { commonStrings } from '@/i18n/common';
 import { mapStrings } from '@/i18n/map';
 import { getFloorCorners, toLngLat } from '@/lib/map/floor-geometry';
 import { isFacility, listDistinctPinFeatures, type MapFeature } from '@/lib/map/map-features';
-import { sizes, spacing } from '@/theme/metrics';
-import { useTheme } from '@/theme/use-theme';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { createStylesHook, useTheme } from '@/theme/use-theme';
 import type { MapFloor } from '@/types/catalog';
 
 import { FeatureShortcuts } from './feature-shortcuts';
@@ -38,6 +41,8 @@ export function FloorPlan({ floor, image, size, selection, nextStopFeature }: Pr
   const { wing, visibleFeatures, selectedFeature, selectFeature } = selection;
   const { floorMap } = useServices().device;
   const { colors } = useTheme();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
   const barsHeight = useBottomInset();
   const [sheetHeight, setSheetHeight] = useState(0);
 
@@ -73,12 +78,21 @@ export function FloorPlan({ floor, image, size, selection, nextStopFeature }: Pr
           backgroundColor={colors.background}
         />
       </View>
+      <LinearGradient
+        colors={[colors.background, colors.clearBackground]}
+        style={[styles.topFade, { height: hasWingFilter ? CHIP_ROW_HEIGHT : spacing.lg }]}
+      />
       {hasWingFilter && (
         <View style={[styles.overlay, styles.top]}>
           <WingFilter wing={wing} onSelect={selection.selectWing} />
         </View>
       )}
       <View style={[styles.overlay, { bottom: selectedFeature ? sheetHeight : barsHeight }]}>
+        {!isOnline && !selectedFeature && (
+          <View style={styles.syncStatus}>
+            <SyncStatus />
+          </View>
+        )}
         <View style={styles.zoomButtons}>
           <IconButton
             icon="add"
@@ -114,7 +128,7 @@ export function FloorPlan({ floor, image, size, selection, nextStopFeature }: Pr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   map: { flex: 1 },
   overlay: {
     position: 'absolute',
@@ -124,5 +138,15 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   top: { top: 0 },
+  topFade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   zoomButtons: { alignSelf: 'flex-end', gap: spacing.sm, marginBottom: spacing.sm },
-});
+  syncStatus: {
+    position: 'absolute',
+    left: spacing.gutter,
+    bottom: CHIP_ROW_HEIGHT,
+    maxWidth: '72%',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.lg,
+    backgroundColor: colors.glass,
+  },
+}));

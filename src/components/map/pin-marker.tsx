@@ -5,6 +5,7 @@ import { brandColors } from '@/theme/colors';
 import { sizes } from '@/theme/metrics';
 import { pinShadow } from '@/theme/pin-colors';
 
+import { getFeatureSymbol } from './feature-appearance';
 import { FeatureSymbol } from './feature-symbol';
 
 const DISC_SIZES = { facility: 26, regular: 32, selected: sizes.touchTarget };
@@ -13,13 +14,15 @@ const TIP_SIZE = 6;
 /** Its frame keeps one size, as a native marker requires. Its tip is at the bottom edge. */
 export function PinMarker({ feature, isSelected }: { feature: MapFeature; isSelected: boolean }) {
   const restingSize = isFacility(feature) ? DISC_SIZES.facility : DISC_SIZES.regular;
-  const outlineColor = isSelected ? brandColors.onGold : brandColors.white;
+  const outlineColor = isSelected
+    ? getFeatureSymbol(feature).colors.selectedOutline
+    : brandColors.white;
   return (
     <View collapsable={false} style={styles.frame}>
       <FeatureSymbol
         feature={feature}
         size={isSelected ? DISC_SIZES.selected : restingSize}
-        style={[styles.disc, { borderColor: outlineColor }]}
+        style={[styles.disc, isSelected && styles.selected, { borderColor: outlineColor }]}
       />
       <View style={[styles.tip, { borderTopColor: outlineColor }]} />
     </View>
@@ -34,6 +37,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   disc: { borderWidth: 2, boxShadow: pinShadow },
+  selected: { borderWidth: 3 },
   tip: {
     marginTop: -1,
     borderTopWidth: TIP_SIZE + 1,
