@@ -1,6 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
 
 import { changeCatalog, lengthenListings, removeContent } from '../support/catalog-changes';
+import { waitForStoredFloors } from '../support/floor-images';
 import type { Phone } from '../support/phone';
 import { defineScene } from '../support/scene';
 
@@ -8,7 +9,7 @@ async function openHome(phone: Phone) {
   const date = new Date().toISOString().slice(0, 10);
   await phone.page.clock.setFixedTime(`${date}T11:30:00Z`);
   await phone.openApp();
-  await expect(phone.findText(/^Good /)).toBeVisible();
+  await waitForStoredFloors(phone);
 }
 
 function scrollToCenter(locator: Locator) {
@@ -44,7 +45,8 @@ defineScene('home-holiday-continue', async (phone) => {
 
 defineScene('home-empty', async (phone) => {
   await removeContent(phone);
-  await openHome(phone);
+  await phone.openApp();
+  await expect(phone.findText('Opening hours aren’t listed yet')).toBeVisible();
 });
 
 defineScene('home-long-text', async (phone) => {

@@ -1,6 +1,6 @@
 /** Runs the picker's own JavaScript, and checks what reaches its native view and module. */
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { Button, Platform, TurboModuleRegistry } from 'react-native';
+import { Platform, Pressable, TurboModuleRegistry } from 'react-native';
 
 const dialogModule = { getConstants: () => ({}), open: jest.fn() };
 const { getEnforcing } = TurboModuleRegistry;
@@ -26,7 +26,7 @@ async function renderField() {
       colorScheme="dark"
       accentColor="#e1a566"
       onChange={onChange}
-      renderButton={(openDialog) => <Button title="Open" onPress={openDialog} />}
+      renderButton={(openDialog) => <Pressable role="button" onPress={openDialog} />}
     />,
   );
   return onChange;
