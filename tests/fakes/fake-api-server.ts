@@ -1,9 +1,13 @@
 import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { sleep } from '@/lib/async/sleep';
-import type { components } from '@/types/api.generated';
+import type { ArtworkComment } from '@/types/account';
 import type { Catalog, CatalogDelta } from '@/types/catalog';
 
+import { handleAccountRoute } from './fake-account-routes';
+import { FakeAccounts } from './fake-accounts';
+import { type FakeReport, handleCommentRoute } from './fake-comment-routes';
+import { buildRefusal, type FakeReply } from './fake-replies';
 import { buildCatalog } from '../fixtures/catalog';
 import { mediaContentByUrl } from '../fixtures/media';
 
@@ -17,14 +21,10 @@ export type FakeRequest = {
   body: unknown;
   getHeader(name: string): string | undefined;
 };
-export type FakeReply = { status: number; body?: unknown };
 /** Returns undefined for a route that it does not serve. */
 export type RouteHandler = (request: FakeRequest) => FakeReply | undefined;
 
-export function buildRefusal(status: number, code: string, retryAfterSec?: number): FakeReply {
-  const body: components['schemas']['ErrorResponse'] = { code, message: code, retryAfterSec };
-  return { status, body };
-}
+export { buildRefusal, type FakeReply };
 
 /** The API in memory. Tests can tell it to delay, fail or refuse. */
 export class FakeApiServer {
@@ -33,8 +33,16 @@ export class FakeApiServer {
   delayMs = 0;
   readonly requests: FakeRequest[] = [];
   readonly mediaRequestUrls: string[] = [];
+  readonly accounts = new FakeAccounts();
+  /** Oldest first. */
+  readonly comments: ArtworkComment[] = [];
+  readonly reports: FakeReport[] = [];
 
-  private readonly handlers: RouteHandler[] = [(request) => this.handleSync(request)];
+  private readonly handlers: RouteHandler[] = [
+    (request) => this.handleSync(request),
+    (request) => handleAccountRoute(this, request),
+    (request) => handleCommentRoute(this, request),
+  ];
   private nextDelta: CatalogDelta | null = null;
 
   constructor(public catalog: Catalog = buildCatalog()) {}

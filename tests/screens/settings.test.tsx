@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp } from '../support/render-app';
+
+test('the appearance survives a restart', async () => {
+  const app = await renderApp('/settings');
+  await press('Light', 'radio');
+
+  await app.restart('/settings');
+
+  expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
+});
+
+test('the playback controls change the player’s preferences', async () => {
+  const { services } = await renderApp('/settings');
+
+  await press(/^Raise to ear/, 'switch');
+  await press(/^Auto-play/, 'switch');
+  await press('1.5×', 'radio');
+
+  expect(services.preferencesStore.getState()).toMatchObject({
+    isRaiseToEarEnabled: false,
+    isAutoAdvanceEnabled: true,
+    playbackRate: 1.5,
+  });
+});
+
+test.each([
+  ['hello@example.com', 'mailto:hello@example.com'],
+  ['01632 960 123', 'tel:01632960123'],
+  ['Privacy policy', 'https://example.com/privacy'],
+])('"%s" opens %s', async (label, expectedUrl) => {
+  const { device } = await renderApp('/settings');
+
+  await press(label);
+
+  expect(device.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('a link that no app can open says so', async () => {
+  const { device } = await renderApp('/settings');
+  device.links.openUrl.mockRejectedValue(new Error('No handler.'));
+
+  await press('01632 960 123');
+
+  expect(screen.getByText('Couldn’t open that on this phone')).toBeOnTheScreen();
+});
