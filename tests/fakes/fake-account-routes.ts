@@ -6,18 +6,32 @@ import { hashText } from '../fixtures/media';
 const COMMON_PASSWORD = 'password123';
 const MAX_SEARCH_ENTRY_COUNT = 20;
 
-type AccountRoute = (server: FakeApiServer, account: FakeAccount, request: FakeRequest) => FakeReply;
+type AccountRoute = (
+  server: FakeApiServer,
+  account: FakeAccount,
+  request: FakeRequest,
+) => FakeReply;
 
-export function handleAccountRoute(server: FakeApiServer, request: FakeRequest): FakeReply | undefined {
+export function handleAccountRoute(
+  server: FakeApiServer,
+  request: FakeRequest,
+): FakeReply | undefined {
   const handleRoute = ACCOUNT_ROUTES[request.route];
   if (!handleRoute) return handleSignInRoute(server.accounts, request);
   const account = server.accounts.findByRequest(request);
   return account ? handleRoute(server, account, request) : buildRefusal(401, 'unauthenticated');
 }
 
-function handleSignInRoute(accounts: FakeAccounts, { route, body }: FakeRequest): FakeReply | undefined {
+function handleSignInRoute(
+  accounts: FakeAccounts,
+  { route, body }: FakeRequest,
+): FakeReply | undefined {
   const startSession = ({ profile }: FakeAccount, isNewAccount: boolean) =>
-    buildReply<'SignInResult'>({ token: accounts.issueToken(profile.id), user: profile, isNewAccount });
+    buildReply<'SignInResult'>({
+      token: accounts.issueToken(profile.id),
+      user: profile,
+      isNewAccount,
+    });
 
   switch (route) {
     case 'POST /auth/code/request':
@@ -32,7 +46,10 @@ function handleSignInRoute(accounts: FakeAccounts, { route, body }: FakeRequest)
       if (existingAccount) return startSession(existingAccount, false);
       const createdAt = new Date().toISOString();
       const fields = { displayName: 'Visitor', hasPassword: false, membership: null };
-      return startSession(accounts.addAccount({ id: hashText(email), email, createdAt, ...fields }), true);
+      return startSession(
+        accounts.addAccount({ id: hashText(email), email, createdAt, ...fields }),
+        true,
+      );
     }
     case 'POST /auth/password': {
       const { email, password } = body as Schemas['PasswordCredentials'];
@@ -92,7 +109,10 @@ const ACCOUNT_ROUTES: Record<string, AccountRoute | undefined> = {
       if (artwork) unlockTimesByArtworkId.set(artwork.id, unlockedAt);
     }
     return buildReply<'UnlockList'>({
-      unlocks: [...unlockTimesByArtworkId].map(([artworkId, unlockedAt]) => ({ artworkId, unlockedAt })),
+      unlocks: [...unlockTimesByArtworkId].map(([artworkId, unlockedAt]) => ({
+        artworkId,
+        unlockedAt,
+      })),
     });
   },
 
@@ -100,7 +120,11 @@ const ACCOUNT_ROUTES: Record<string, AccountRoute | undefined> = {
     const { entries, deletions } = body as Schemas['SearchHistory'];
     for (const change of [
       ...entries.map(({ query, createdAt }) => ({ query, isDeleted: false, changedAt: createdAt })),
-      ...deletions.map(({ query, deletedAt }) => ({ query, isDeleted: true, changedAt: deletedAt })),
+      ...deletions.map(({ query, deletedAt }) => ({
+        query,
+        isDeleted: true,
+        changedAt: deletedAt,
+      })),
     ]) {
       const key = change.query.toLowerCase();
       const previousTime = searchChanges.get(key)?.changedAt ?? '';

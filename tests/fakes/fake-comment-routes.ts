@@ -12,7 +12,10 @@ const COMMENT_INTERVAL_MS = 30_000;
 
 export type FakeReport = { userId: string; commentId: string } & Schemas['NewCommentReport'];
 
-export function handleCommentRoute(server: FakeApiServer, request: FakeRequest): FakeReply | undefined {
+export function handleCommentRoute(
+  server: FakeApiServer,
+  request: FakeRequest,
+): FakeReply | undefined {
   // "POST /comments/7/report" gives the id "7" and the template "POST /comments/:id/report".
   const [prefix, resource = '', id = '', ...suffix] = request.route.split('/');
   if (!['artworks', 'comments', 'blocks'].includes(resource)) return undefined;
@@ -20,7 +23,10 @@ export function handleCommentRoute(server: FakeApiServer, request: FakeRequest):
 
   const account = server.accounts.findByRequest(request);
   if (!account && request.getHeader('Authorization')) return buildRefusal(401, 'unauthenticated');
-  if (resource === 'artworks' && !canOpenArtwork(server, id, account, request.getHeader('X-Artwork-Code'))) {
+  if (
+    resource === 'artworks' &&
+    !canOpenArtwork(server, id, account, request.getHeader('X-Artwork-Code'))
+  ) {
     return buildRefusal(404, 'artwork_not_found');
   }
   if (template === 'GET /artworks/:id/comments') return listComments(server, account, id, request);
@@ -37,7 +43,11 @@ export function handleCommentRoute(server: FakeApiServer, request: FakeRequest):
       return NO_CONTENT;
     }
     case 'POST /comments/:id/report':
-      server.reports.push({ userId, commentId: id, ...(request.body as Schemas['NewCommentReport']) });
+      server.reports.push({
+        userId,
+        commentId: id,
+        ...(request.body as Schemas['NewCommentReport']),
+      });
       return NO_CONTENT;
     case 'GET /blocks':
       return buildReply<'BlockList'>({
@@ -67,7 +77,9 @@ function listComments(
     (status === 'visible' || (status === 'hidden' && userId === readerId)) &&
     !reader?.blockedUserIds.has(userId ?? '') &&
     !reports.some((report) => report.userId === readerId && report.commentId === id);
-  const shown = comments.filter((comment) => comment.artworkId === artworkId && isShown(comment)).reverse();
+  const shown = comments
+    .filter((comment) => comment.artworkId === artworkId && isShown(comment))
+    .reverse();
   const start = Number(query.cursor ?? 0);
   const end = start + PAGE_SIZE;
   return buildReply<'CommentPage'>({
@@ -83,7 +95,9 @@ function addComment(
   artworkId: string,
   { id, body: rawBody }: Schemas['NewComment'],
 ): FakeReply {
-  const ownComments = comments.filter((item) => item.userId === profile.id && item.artworkId === artworkId);
+  const ownComments = comments.filter(
+    (item) => item.userId === profile.id && item.artworkId === artworkId,
+  );
   const repeatedComment = ownComments.find((item) => item.id === id);
   if (repeatedComment) return buildReply<'ArtworkComment'>(repeatedComment, 201);
 
@@ -91,7 +105,9 @@ function addComment(
   if (!body || [...body].length > MAX_COMMENT_LENGTH) return buildRefusal(422, 'comment_length');
   if (body.includes(FILTERED_WORD)) return buildRefusal(400, 'comment_filtered');
   const previousComment = ownComments.at(-1);
-  const waitMs = previousComment ? Date.parse(previousComment.createdAt) + COMMENT_INTERVAL_MS - Date.now() : 0;
+  const waitMs = previousComment
+    ? Date.parse(previousComment.createdAt) + COMMENT_INTERVAL_MS - Date.now()
+    : 0;
   if (waitMs > 0) return buildRefusal(429, 'comment_too_soon', Math.ceil(waitMs / 1000));
 
   const comment: ArtworkComment = {

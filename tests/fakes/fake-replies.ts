@@ -6,7 +6,10 @@ export type FakeReply = { status: number; body?: unknown };
 export const NO_CONTENT: FakeReply = { status: 204 };
 
 /** The type argument checks `body` against the generated schema of that name. */
-export function buildReply<Name extends keyof Schemas>(body: Schemas[Name], status = 200): FakeReply {
+export function buildReply<Name extends keyof Schemas>(
+  body: Schemas[Name],
+  status = 200,
+): FakeReply {
   return { status, body };
 }
 

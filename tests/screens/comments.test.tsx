@@ -5,7 +5,14 @@ import { buildRefusal } from '../fakes/fake-api-server';
 import { FILTERED_WORD } from '../fakes/fake-comment-routes';
 import { buildComment, member, visitor } from '../fixtures/accounts';
 import { EXCLUSIVE_CODE, NOW } from '../fixtures/catalog';
-import { ARTWORK_URL, fillField, postComment, renderAsGuest, renderSignedIn, signInWithPassword } from '../support/account-screens';
+import {
+  ARTWORK_URL,
+  fillField,
+  postComment,
+  renderAsGuest,
+  renderSignedIn,
+  signInWithPassword,
+} from '../support/account-screens';
 import { createServerWithAccounts, listCommentBodies } from '../support/accounts';
 import { perform, press } from '../support/render-app';
 

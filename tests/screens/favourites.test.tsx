@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { visitor } from '../fixtures/accounts';
-import { ARTWORK_URL, renderAsGuest, renderSignedIn, signInWithPassword } from '../support/account-screens';
+import {
+  ARTWORK_URL,
+  renderAsGuest,
+  renderSignedIn,
+  signInWithPassword,
+} from '../support/account-screens';
 import { listFavouriteIds } from '../support/accounts';
 import { perform, press } from '../support/render-app';
 

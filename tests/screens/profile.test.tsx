@@ -17,7 +17,10 @@ describe('membership', () => {
     [null, 'No expiry date'],
   ])('on 11 January, the expiry date %s reads "%s"', async (expiresOn, expectedText) => {
     const server = createServerWithAccounts();
-    server.accounts.addAccount({ ...member, membership: { tier: 'friend', memberNo: 'F-1', expiresOn } });
+    server.accounts.addAccount({
+      ...member,
+      membership: { tier: 'friend', memberNo: 'F-1', expiresOn },
+    });
 
     await renderSignedIn('/profile', member, server);
 
@@ -99,7 +102,9 @@ describe('name and password', () => {
     await fillField('New password', 'a-new-long-password');
     await press('Save');
 
-    expect(screen.getByHintText(/^That isn’t your current/)).toHaveAccessibleName('Current password');
+    expect(screen.getByHintText(/^That isn’t your current/)).toHaveAccessibleName(
+      'Current password',
+    );
   });
 });
 

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRefusal } from '../fakes/fake-api-server';
 import { visitor } from '../fixtures/accounts';
-import { fillField, renderAsGuest, renderSignedIn, signInWithPassword } from '../support/account-screens';
+import {
+  fillField,
+  renderAsGuest,
+  renderSignedIn,
+  signInWithPassword,
+} from '../support/account-screens';
 import { perform, press, type RenderedApp } from '../support/render-app';
 
 const NEW_EMAIL = 'new@example.com';

@@ -7,7 +7,10 @@ import { PASSWORD, visitor } from '../fixtures/accounts';
 
 export const ARTWORK_URL = '/artwork/red-sails';
 
-export function renderAsGuest(url: string, server = createServerWithAccounts()): Promise<RenderedApp> {
+export function renderAsGuest(
+  url: string,
+  server = createServerWithAccounts(),
+): Promise<RenderedApp> {
   return renderApp(url, new FakeDevice(server));
 }
 

@@ -82,36 +82,45 @@ function listSortedIds(items: { artworkId: string }[]): string[] {
 }
 
 test('two devices with lost replies and restarts lose and duplicate no favourite, comment or unlock', async () => {
-  const property = fc.asyncProperty(fc.array(stepArbitrary, { minLength: 5, maxLength: 25 }), async (steps) => {
-    jest.clearAllTimers();
-    const server = createServer();
-    const apps = [
-      await startServices(await createSignedInDevice(visitor, server)),
-      await startServices(await createSignedInDevice(visitor, server)),
-    ];
-    const expected: Expected = { favouriteIds: new Set(), commentBodies: [], unlockIds: new Set() };
-    server.delayMs = REPLY_DELAY_MS;
+  const property = fc.asyncProperty(
+    fc.array(stepArbitrary, { minLength: 5, maxLength: 25 }),
+    async (steps) => {
+      jest.clearAllTimers();
+      const server = createServer();
+      const apps = [
+        await startServices(await createSignedInDevice(visitor, server)),
+        await startServices(await createSignedInDevice(visitor, server)),
+      ];
+      const expected: Expected = {
+        favouriteIds: new Set(),
+        commentBodies: [],
+        unlockIds: new Set(),
+      };
+      server.delayMs = REPLY_DELAY_MS;
 
-    for (const step of steps) {
-      server.network = step.network;
-      apps[step.deviceIndex] = await runStep(apps[step.deviceIndex]!, step, expected);
-      await advanceTime(step.waitMs);
-    }
-    server.network = 'online';
-    await advanceTime(SETTLING_TIME_MS);
-    // Each device learns what the other sent when it is next opened.
-    apps.forEach(({ accountSync }) => accountSync.requestRefresh());
-    await advanceTime(20 * REPLY_DELAY_MS);
+      for (const step of steps) {
+        server.network = step.network;
+        apps[step.deviceIndex] = await runStep(apps[step.deviceIndex]!, step, expected);
+        await advanceTime(step.waitMs);
+      }
+      server.network = 'online';
+      await advanceTime(SETTLING_TIME_MS);
+      // Each device learns what the other sent when it is next opened.
+      apps.forEach(({ accountSync }) => accountSync.requestRefresh());
+      await advanceTime(20 * REPLY_DELAY_MS);
 
-    const favouriteIds = [...expected.favouriteIds].sort();
-    expect(listFavouriteIds(server).sort()).toEqual(favouriteIds);
-    expect(listCommentBodies(server).sort()).toEqual(expected.commentBodies.sort());
-    for (const { accountStore, unlocksStore } of apps) {
-      expect(accountStore.getState().queue).toEqual([]);
-      expect(listSortedIds(listFavourites(accountStore.getState()))).toEqual(favouriteIds);
-      expect(listSortedIds(unlocksStore.getState().unlocks)).toEqual([...expected.unlockIds].sort());
-    }
-  });
+      const favouriteIds = [...expected.favouriteIds].sort();
+      expect(listFavouriteIds(server).sort()).toEqual(favouriteIds);
+      expect(listCommentBodies(server).sort()).toEqual(expected.commentBodies.sort());
+      for (const { accountStore, unlocksStore } of apps) {
+        expect(accountStore.getState().queue).toEqual([]);
+        expect(listSortedIds(listFavourites(accountStore.getState()))).toEqual(favouriteIds);
+        expect(listSortedIds(unlocksStore.getState().unlocks)).toEqual(
+          [...expected.unlockIds].sort(),
+        );
+      }
+    },
+  );
 
   await fc.assert(property, { seed: 1, numRuns: 60 });
 });

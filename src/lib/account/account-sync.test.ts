@@ -53,7 +53,9 @@ test('a deleted search does not come back from the other device', async () => {
   await startSession(phone, visitor);
   await startSession(tablet, visitor);
 
-  phone.searchHistoryStore.setState((history) => deleteSearchEntries(history, ['sails'], new Date()));
+  phone.searchHistoryStore.setState((history) =>
+    deleteSearchEntries(history, ['sails'], new Date()),
+  );
   await advanceTime();
   await resumeApp(tablet);
   await resumeApp(phone);

@@ -22,7 +22,9 @@ test('the token is stored only in the keychain', async () => {
 
 test('a keychain read error is not a sign-out, and sending resumes after it', async () => {
   const device = await createSignedInDevice();
-  const readItem = jest.spyOn(device.secureStorage, 'getItem').mockRejectedValue(new Error('Locked.'));
+  const readItem = jest
+    .spyOn(device.secureStorage, 'getItem')
+    .mockRejectedValue(new Error('Locked.'));
   const app = await startServices(device);
   await app.offlineQueue.setFavourite('red-sails', true);
   await advanceTime();

@@ -5,7 +5,13 @@ import { FILTERED_WORD } from '@tests/fakes/fake-comment-routes';
 import { FakeDevice } from '@tests/fakes/fake-device';
 import { member, visitor } from '@tests/fixtures/accounts';
 import { EXCLUSIVE_CODE, NOW } from '@tests/fixtures/catalog';
-import { createServerWithAccounts, createSignedInDevice, listCommentBodies, listFavouriteIds, startSession } from '@tests/support/accounts';
+import {
+  createServerWithAccounts,
+  createSignedInDevice,
+  listCommentBodies,
+  listFavouriteIds,
+  startSession,
+} from '@tests/support/accounts';
 import { advanceTime, type RunningServices, startServices } from '@tests/support/start-services';
 
 import { MAX_QUEUED_ACTION_COUNT, QueueFullError } from './offline-queue';
@@ -32,7 +38,9 @@ function getQueue({ accountStore }: RunningServices) {
 test('an action is in storage before any screen is told', async () => {
   const app = await startOffline();
   const storedTexts: unknown[] = [];
-  app.accountStore.store.subscribe(() => storedTexts.push(app.device.keyValueStorage.values.get('account')));
+  app.accountStore.store.subscribe(() =>
+    storedTexts.push(app.device.keyValueStorage.values.get('account')),
+  );
 
   await app.offlineQueue.postComment(ARTWORK_ID, 'Stored first');
 
@@ -46,15 +54,15 @@ test('actions are sent in order', async () => {
 
   await reconnect(app);
 
-  expect(app.server.requests.map(({ route }) => route).filter((route) => /^PUT \/fav|^POST/.test(route))).toEqual([
-    'POST /artworks/red-sails/comments',
-    'PUT /favourites',
-  ]);
+  expect(
+    app.server.requests.map(({ route }) => route).filter((route) => /^PUT \/fav|^POST/.test(route)),
+  ).toEqual(['POST /artworks/red-sails/comments', 'PUT /favourites']);
 });
 
 test('comments on one artwork keep their order across the 30 s waits', async () => {
   const app = await startOffline();
-  for (const body of ['First', 'Second', 'Third']) await app.offlineQueue.postComment(ARTWORK_ID, body);
+  for (const body of ['First', 'Second', 'Third'])
+    await app.offlineQueue.postComment(ARTWORK_ID, body);
 
   await reconnect(app, 60_000);
 
@@ -96,7 +104,10 @@ test('a refused comment does not block the rest', async () => {
 
 test('a comment that waits out a 429 does not block a favourite', async () => {
   const app = await startOffline();
-  app.server.replyOnce('POST /artworks/red-sails/comments', buildRefusal(429, 'comment_too_soon', 30));
+  app.server.replyOnce(
+    'POST /artworks/red-sails/comments',
+    buildRefusal(429, 'comment_too_soon', 30),
+  );
   await app.offlineQueue.postComment(ARTWORK_ID, 'Waiting');
   await app.offlineQueue.setFavourite(ARTWORK_ID, true);
 
@@ -158,7 +169,9 @@ test('a full queue refuses another action', async () => {
     await app.offlineQueue.setFavourite(`artwork-${index}`, true);
   }
 
-  await expect(app.offlineQueue.postComment(ARTWORK_ID, 'One more')).rejects.toThrow(QueueFullError);
+  await expect(app.offlineQueue.postComment(ARTWORK_ID, 'One more')).rejects.toThrow(
+    QueueFullError,
+  );
 });
 
 describe('after a 401', () => {
@@ -213,7 +226,9 @@ test('killing the app at any point of a flush loses and duplicates nothing', asy
 
     expect(listCommentBodies(device.server)).toEqual(['First', 'Second']);
     expect(listFavouriteIds(device.server)).toEqual([ARTWORK_ID]);
-    expect(listFavourites(relaunched.accountStore.getState())).toEqual([{ artworkId: ARTWORK_ID, isPending: false }]);
+    expect(listFavourites(relaunched.accountStore.getState())).toEqual([
+      { artworkId: ARTWORK_ID, isPending: false },
+    ]);
     expect(getQueue(relaunched)).toEqual([]);
   }
 });
@@ -222,7 +237,9 @@ test('killing the app at any point of a flush loses and duplicates nothing', asy
 function copyServer({ server }: RunningServices) {
   const copy = createServerWithAccounts();
   copy.comments.push(...server.comments);
-  server.accounts.userIdsByToken.forEach((userId, token) => copy.accounts.userIdsByToken.set(token, userId));
+  server.accounts.userIdsByToken.forEach((userId, token) =>
+    copy.accounts.userIdsByToken.set(token, userId),
+  );
   const { favouriteChanges } = server.accounts.accountsById.get(visitor.id)!;
   copy.accounts.accountsById.get(visitor.id)!.favouriteChanges = new Map(favouriteChanges);
   return copy;
