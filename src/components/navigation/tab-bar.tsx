@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { GlassSurface } from '@/components/ui/glass-surface';
@@ -13,6 +12,8 @@ import { brandColors } from '@/theme/colors';
 import { motion, radii, sizes, spacing } from '@/theme/metrics';
 
 const PILL_INSET = 6;
+// From the screen's edge to the first tab: the bar's margin, its border and the inset.
+const TABS_MARGIN = spacing.md + 1 + PILL_INSET;
 const MAX_LABEL_SCALE = 1.2;
 
 export const TABS = [
@@ -24,7 +25,7 @@ export const TABS = [
 ] as const satisfies { name: string; label: string; icon: IconName }[];
 
 export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
-  const [tabWidth, setTabWidth] = useState(0);
+  const tabWidth = (useWindowDimensions().width - 2 * TABS_MARGIN) / TABS.length;
   const activeIndex = TABS.findIndex(({ name }) => name === state.routes[state.index]?.name);
   const pillStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withSpring(activeIndex * tabWidth, motion.tabSpring) }],
@@ -33,11 +34,7 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
   return (
     <GlassSurface style={[styles.bar, { bottom: useFloatingBarOffset() }]}>
       <Animated.View style={[styles.pill, { width: tabWidth }, pillStyle]} />
-      <View
-        role="tablist"
-        onLayout={({ nativeEvent }) => setTabWidth(nativeEvent.layout.width / TABS.length)}
-        style={styles.tabs}
-      >
+      <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, label, icon }, index) => {
           const isActive = index === activeIndex;
           const tone = isActive ? 'onGold' : 'text';
