@@ -1,18 +1,20 @@
 """Connections, migrations and the one transaction of each request."""
 
-from collections.abc import AsyncIterator
-from typing import Annotated
+from collections.abc import AsyncIterator, Callable
+from typing import Annotated, TypeVar
 
 import anyio
 from alembic import command
 from alembic.config import Config
 from fastapi import Depends, Request
-from fastapi.concurrency import contextmanager_in_threadpool
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from sqlalchemy import Engine, create_engine
 from sqlalchemy.orm import Session, sessionmaker
 
 MAX_CONCURRENT_TRANSACTIONS = 10
 CONNECT_TIMEOUT_SEC = 5
+
+ResultT = TypeVar("ResultT")
 
 
 class Database:
@@ -56,3 +58,20 @@ async def open_transaction(database: DatabaseDependency) -> AsyncIterator[Sessio
 
 # The "function" scope commits before the response is sent, so a success is never reported early.
 SessionDependency = Annotated[Session, Depends(open_transaction, scope="function")]
+
+
+async def run_in_transaction(
+    database: Database, operation: Callable[[Session], ResultT]
+) -> ResultT:
+    """Run `operation` in a transaction of its own.
+
+    This is for routes that wait for something slow. One transaction for the whole request would
+    hold a connection meanwhile, and a few such requests would block every other route.
+    """
+
+    def run_operation() -> ResultT:
+        with database.session_factory.begin() as session:
+            return operation(session)
+
+    async with database.transaction_semaphore:
+        return await run_in_threadpool(run_operation)

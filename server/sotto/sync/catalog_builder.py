@@ -15,7 +15,7 @@ from sotto.catalog.time_zones import list_utc_offset_transitions
 from sotto.media.models import MediaAsset
 from sotto.schemas import ApiModel
 from sotto.sync import schemas
-from sotto.sync.published_records import PublishedRecords, load_published_records
+from sotto.sync.published_records import PublishedRecords, load_artwork_rows, load_published_records
 
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
@@ -49,7 +49,7 @@ def build_catalog(session: Session) -> schemas.Catalog:
         ),
         tours=sorted(tours, key=by_id),
         stops=sorted(stops, key=by_id),
-        artworks=sorted(_build_artworks(records), key=by_id),
+        artworks=sorted(_build_artworks(session, records), key=by_id),
         map_floors=sorted(map(_build_floor, records.floors), key=attrgetter("level")),
         map_pins=sorted(_build_pins(records), key=by_id),
     )
@@ -140,7 +140,8 @@ def _build_stop(stop: models.Stop, order: int) -> schemas.Stop:
     )
 
 
-def _build_artworks(records: PublishedRecords) -> list[schemas.Artwork]:
+def _build_artworks(session: Session, records: PublishedRecords) -> list[schemas.Artwork]:
+    assets = records.assets_by_id
     exhibition_ids = {exhibition.id for exhibition in records.exhibitions}
     adult_stop_ids = {
         stop.artwork_id: stop.id
@@ -158,10 +159,10 @@ def _build_artworks(records: PublishedRecords) -> list[schemas.Artwork]:
             exhibition_id=artwork.exhibition_id
             if artwork.exhibition_id in exhibition_ids
             else None,
-            **_describe_image(artwork),
-            **_describe_asset(artwork.silhouette, "", "silhouette"),
+            **_describe_asset(assets.get(artwork.image_id), artwork.image_alt_text, "image"),
+            **_describe_asset(assets.get(artwork.silhouette_id), "", "silhouette"),
         )
-        for artwork in records.artworks
+        for artwork in load_artwork_rows(session)
     ]
 
 

@@ -1,14 +1,18 @@
 """The rules that decide which records visitors may see."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Any
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session, joinedload, selectinload
+from sqlalchemy import Row, select
+from sqlalchemy.orm import Session, selectinload
 
 from sotto.catalog.enums import PinCategory
 from sotto.catalog.models import Artwork, Event, Exhibition, MapFloor, MapPin, Outlet, Stop, Tour
+from sotto.media.models import MediaAsset
 
 ALWAYS_VISIBLE_PIN_CATEGORIES = (PinCategory.FACILITY, PinCategory.VENUE)
+UNUSED_ARTWORK_COLUMNS = {"is_published", "version", "updated_at"}
 
 
 @dataclass(frozen=True)
@@ -17,30 +21,27 @@ class PublishedRecords:
     events: list[Event]
     outlets: list[Outlet]
     artworks: list[Artwork]
+    """Those with an exhibition or a pin. `load_artwork_rows` gives the whole collection."""
     stops_by_tour: dict[Tour, list[Stop]]
     floors: list[MapFloor]
     pins: list[MapPin]
+    assets_by_id: dict[str, MediaAsset]
 
 
 def load_published_records(session: Session) -> PublishedRecords:
+    # Once the session holds every asset, no record needs a query for its own.
+    assets_by_id = {asset.id: asset for asset in session.scalars(select(MediaAsset))}
     exhibitions = session.scalars(
-        select(Exhibition)
-        .where(Exhibition.is_published, Exhibition.pin_id.is_not(None))
-        .options(joinedload(Exhibition.image))
+        select(Exhibition).where(Exhibition.is_published, Exhibition.pin_id.is_not(None))
     ).all()
     events = session.scalars(
-        select(Event)
-        .where(Event.is_published, Event.location_pin_id.is_not(None))
-        .options(joinedload(Event.image))
+        select(Event).where(Event.is_published, Event.location_pin_id.is_not(None))
     ).all()
     outlets = session.scalars(
-        select(Outlet)
-        .where(Outlet.is_published, Outlet.pin_id.is_not(None))
-        .options(joinedload(Outlet.image))
+        select(Outlet).where(Outlet.is_published, Outlet.pin_id.is_not(None))
     ).all()
-    artworks = session.scalars(
-        select(Artwork).where(Artwork.is_published).options(joinedload(Artwork.image))
-    ).all()
+    is_displayed = Artwork.exhibition_id.is_not(None) | Artwork.pin_id.is_not(None)
+    artworks = session.scalars(select(Artwork).where(Artwork.is_published, is_displayed)).all()
     stops_by_tour = _load_stops_by_tour(session, {exhibition.id for exhibition in exhibitions})
 
     # The name or position of a pin that only drafts use could reveal them.
@@ -57,13 +58,22 @@ def load_published_records(session: Session) -> PublishedRecords:
         outlets=list(outlets),
         artworks=list(artworks),
         stops_by_tour=stops_by_tour,
-        floors=list(session.scalars(select(MapFloor).options(joinedload(MapFloor.image)))),
+        floors=list(session.scalars(select(MapFloor))),
         pins=[
             pin
             for pin in session.scalars(select(MapPin))
             if pin.category in ALWAYS_VISIBLE_PIN_CATEGORIES or pin.id in used_pin_ids
         ],
+        assets_by_id=assets_by_id,
     )
+
+
+def load_artwork_rows(session: Session) -> Sequence[Row[Any]]:
+    """Rows load in less than half the time of ORM objects, and there may be tens of thousands."""
+    columns = (
+        column for column in Artwork.__table__.c if column.name not in UNUSED_ARTWORK_COLUMNS
+    )
+    return session.execute(select(*columns).where(Artwork.is_published)).all()
 
 
 def _load_stops_by_tour(session: Session, exhibition_ids: set[str]) -> dict[Tour, list[Stop]]:
@@ -71,15 +81,7 @@ def _load_stops_by_tour(session: Session, exhibition_ids: set[str]) -> dict[Tour
         select(Tour)
         .where(Tour.is_published)
         .order_by(Tour.id)
-        .options(
-            joinedload(Tour.image),
-            selectinload(Tour.stops).options(
-                joinedload(Stop.image),
-                joinedload(Stop.historic_image),
-                joinedload(Stop.media),
-                joinedload(Stop.artwork),
-            ),
-        )
+        .options(selectinload(Tour.stops).joinedload(Stop.artwork))
     )
     stops_by_tour = {
         tour: [stop for stop in tour.stops if _is_stop_playable(stop)]

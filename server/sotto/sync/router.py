@@ -3,9 +3,10 @@ from http import HTTPStatus
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
 from sotto.catalog.revision import get_revision
-from sotto.database import SessionDependency
+from sotto.database import DatabaseDependency, run_in_transaction
 from sotto.orm import MAX_ID_LENGTH
 from sotto.sync.schemas import Catalog, CatalogDelta
 from sotto.sync.service import SyncBodyCache
@@ -18,21 +19,26 @@ router = APIRouter(tags=["catalogue"])
     response_model=Catalog | CatalogDelta,
     responses={HTTPStatus.NOT_MODIFIED: {"description": "If-None-Match names this revision"}},
 )
-def sync_catalog(
+async def sync_catalog(
     request: Request,
-    session: SessionDependency,
+    database: DatabaseDependency,
     since: Annotated[str | None, Query(max_length=MAX_ID_LENGTH)] = None,
 ) -> Response:
     """Return the published catalogue, or only its changes when `since` is a known revision."""
-    revision = get_revision(session)
-    headers = {"ETag": f'W/"{revision}"', "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}
+    revision = await run_in_transaction(database, get_revision)
     if f'"{revision}"' in request.headers.get("If-None-Match", ""):
-        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+        return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=_build_headers(revision))
 
     body_cache: SyncBodyCache = request.app.state.sync_body_cache
-    body = body_cache.get_gzip_body(session, revision, since)
+    body = await body_cache.get_body(database, revision, since)
+    headers = _build_headers(body.revision)
+    content = body.gzip_content
     if "gzip" in request.headers.get("Accept-Encoding", ""):
         headers["Content-Encoding"] = "gzip"
     else:
-        body = gzip.decompress(body)
-    return Response(body, media_type="application/json", headers=headers)
+        content = await run_in_threadpool(gzip.decompress, content)
+    return Response(content, media_type="application/json", headers=headers)
+
+
+def _build_headers(revision: str) -> dict[str, str]:
+    return {"ETag": f'W/"{revision}"', "Cache-Control": "no-cache", "Vary": "Accept-Encoding"}

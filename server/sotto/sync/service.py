@@ -2,40 +2,66 @@
 
 import gzip
 import json
-from threading import Lock
+from dataclasses import dataclass
 
+import anyio
 from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
+from sotto.catalog.revision import get_revision
+from sotto.database import Database, run_in_transaction
 from sotto.orm import get_utc_now
 from sotto.sync.catalog_builder import build_catalog
-from sotto.sync.delta import compute_delta
+from sotto.sync.delta import compute_delta, serialize_catalog
 from sotto.sync.models import CatalogSnapshot
 
 RETAINED_SNAPSHOT_COUNT = 100
 GZIP_LEVEL = 6
 
 
+@dataclass(frozen=True)
+class SyncBody:
+    revision: str
+    gzip_content: bytes
+
+
 class SyncBodyCache:
     """One worker's copy of the current revision's bodies. MySQL holds the shared snapshots."""
 
     def __init__(self) -> None:
-        self._bodies: dict[tuple[str, str | None], bytes] = {}
-        # Phones ask together after an edit, and only the first of them should build.
-        self._build_lock = Lock()
+        self._bodies: dict[tuple[str, str | None], SyncBody] = {}
+        # Phones ask together after an edit, and only the first of them should build. The others
+        # wait here without a connection or a thread, so that other routes keep answering.
+        self._build_lock = anyio.Lock()
 
-    def get_gzip_body(self, session: Session, revision: str, base_revision: str | None) -> bytes:
-        """Return the delta from `base_revision`, or the full catalogue if that is unknown."""
-        if cached_body := self._bodies.get((revision, base_revision)):
+    async def get_body(
+        self, database: Database, revision: str, base_revision: str | None
+    ) -> SyncBody:
+        """Return the delta from `base_revision`, or the full catalogue if that is unknown.
+
+        The body is for `revision`, or for a later one if staff have published meanwhile.
+        """
+        key = (revision, base_revision)
+        if cached_body := self._bodies.get(key):
             return cached_body
-        with self._build_lock:
-            if (revision, None) not in self._bodies:
-                self._bodies = {(revision, None): _load_or_store_snapshot(session, revision)}
-            full_body = self._bodies[revision, None]
-            key = (revision, base_revision)
-            if key not in self._bodies and (base_body := _load_snapshot(session, base_revision)):
-                self._bodies[key] = _build_delta_body(base_body, full_body)
-            return self._bodies.get(key, full_body)
+        async with self._build_lock:
+            if cached_body := self._bodies.get(key):
+                return cached_body
+            return await run_in_transaction(
+                database, lambda session: self._build_body(session, base_revision)
+            )
+
+    def _build_body(self, session: Session, base_revision: str | None) -> SyncBody:
+        revision = get_revision(session)
+        if (revision, None) not in self._bodies:
+            snapshot = _load_or_store_snapshot(session, revision)
+            self._bodies = {(revision, None): SyncBody(revision, snapshot)}
+        full_body = self._bodies[revision, None]
+        key = (revision, base_revision)
+        if key not in self._bodies and (base_snapshot := _load_snapshot(session, base_revision)):
+            delta = _build_delta_body(base_snapshot, full_body.gzip_content)
+            self._bodies[key] = SyncBody(revision, delta)
+        return self._bodies.get(key, full_body)
 
 
 def _load_snapshot(session: Session, revision: str | None) -> bytes | None:
@@ -45,7 +71,7 @@ def _load_snapshot(session: Session, revision: str | None) -> bytes | None:
 def _load_or_store_snapshot(session: Session, revision: str) -> bytes:
     if stored_body := _load_snapshot(session, revision):
         return stored_body
-    body = gzip.compress(build_catalog(session).model_dump_json().encode(), GZIP_LEVEL)
+    body = gzip.compress(serialize_catalog(build_catalog(session)).encode(), GZIP_LEVEL)
     # IGNORE: another worker may have stored the same revision meanwhile.
     session.execute(
         insert(CatalogSnapshot)
@@ -62,7 +88,5 @@ def _load_or_store_snapshot(session: Session, revision: str) -> bytes:
 
 
 def _build_delta_body(base_body: bytes, current_body: bytes) -> bytes:
-    delta = compute_delta(
-        json.loads(gzip.decompress(base_body)), json.loads(gzip.decompress(current_body))
-    )
+    delta = compute_delta(gzip.decompress(base_body), gzip.decompress(current_body))
     return gzip.compress(json.dumps(delta, separators=(",", ":")).encode(), GZIP_LEVEL)
