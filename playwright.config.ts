@@ -3,6 +3,7 @@ import { execSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses';
+import { SMTP_PORT } from './e2e/support/mailbox';
 
 // With this set, tests use servers that are already running on the same ports.
 const reuseExistingServer = Boolean(process.env.E2E_REUSE_SERVERS);
@@ -32,9 +33,15 @@ export default defineConfig({
     { name: 'screenshots', testDir: 'e2e/scenes', use: { deviceScaleFactor: 2 } },
   ],
   webServer: [
+    { command: 'tsx e2e/support/smtp-server.ts', port: SMTP_PORT, reuseExistingServer },
     {
       command: `npm run dev:server -- --reset --database-name sotto_e2e_${API_PORT} --host 127.0.0.1 --port ${API_PORT}`,
-      env: { MEDIA_DIRECTORY: 'output/e2e-media' },
+      env: {
+        MEDIA_DIRECTORY: 'output/e2e-media',
+        SMTP_HOST: '127.0.0.1',
+        SMTP_PORT: String(SMTP_PORT),
+        SMTP_SECURITY: 'none',
+      },
       url: `${API_URL}/health`,
       timeout: 300_000,
       reuseExistingServer,

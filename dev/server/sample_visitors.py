@@ -26,7 +26,7 @@ SAMPLE_COMMENTS = [
     ("the-stilt-village", "Wei Ling", 8, "This is just how my grandmother described her village."),
     ("the-stilt-village", "Jonas K.", 75, "Take the bench opposite and give it five minutes."),
     ("running-for-home", "Tom Hallam", 50, "Listen to the audio stop first, then look again."),
-    ("lantern-night", "Priya", 20, "My six-year-old tried to count the lanterns. Twice. 🏮"),
+    ("lantern-night", "Priya", 20, "My six-year-old tried to count the lanterns. Twice."),
     ("seven-bells", "Jonas K.", 200, "I never got abstract painting until I heard this stop."),
     ("lily-pond-full-moon", "Inês", 30, "To think that she painted all of these in the dark."),
     ("two-carp-one-petal", "Wei Ling", 96, "So few strokes, yet you feel the water move."),

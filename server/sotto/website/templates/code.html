@@ -10,9 +10,9 @@ We’ve sent a code to <strong class="user-text">{{ email }}</strong>. It works 
 <button class="button primary">Continue</button>
 {% endblock %}
 {% block alternatives %}
-<form class="cluster spread" method="post" action="/account/code/resend">
+<form class="stack tight" method="post" action="/account/code/resend">
   {{ render_csrf_input() }}
-  <button class="button quiet">Send a new code</button>
+  <button class="button">Send a new code</button>
   <a class="button quiet" href="/account/sign-in">Change email</a>
 </form>
 {% endblock %}

@@ -27,12 +27,16 @@ You can delete your Sotto account with {{ museum.name }} here, or in the app.
   </ul>
 </section>
 {% if user %}
-<form class="stack tight" method="post" novalidate>
+<form class="stack" method="post" novalidate>
   {{ render_csrf_input() }}
-  {{ render_field(form.should_delete_comments) }}
-  {{ render_field(form.is_confirmed) }}
-  <button class="button primary danger">Delete my account</button>
-  <a class="button quiet" href="/account/">Keep my account</a>
+  <div>
+    {{ render_field(form.should_delete_comments) }}
+    {{ render_field(form.is_confirmed) }}
+  </div>
+  <div class="stack tight">
+    <button class="button primary danger">Delete my account</button>
+    <a class="button quiet" href="/account/">Keep my account</a>
+  </div>
 </form>
 {% else %}
 <a class="button primary" href="/account/sign-in">Sign in to continue</a>

@@ -6,6 +6,7 @@
 {{ render_post_button(label, "/admin/comments/" ~ path ~ "?" ~ request.url.query, style, confirmation) }}
 {% endmacro %}
 
+{% block scripts %}<link rel="stylesheet" href="{{ static_url }}/moderation.css">{% endblock %}
 {% block title %}Comments{% endblock %}
 {% block description %}Reported comments come first. Only its author can see a hidden comment.{% endblock %}
 {% block actions %}
@@ -18,34 +19,41 @@
   {{ render_search_form("Search text, name or artwork") }}
   {{ render_filter_tabs([("", "All"), ("reported", "Reported"), ("hidden", "Hidden")]) }}
 </div>
-{% for comment in page.items %}
-{% set reports = report_counts[comment.id] %}
-<article class="card stack tight" aria-label="Comment by {{ comment.display_name }}">
-  <div class="cluster spread">
-    <p class="user-text"><strong>{{ comment.display_name }}</strong> <span class="hint">on <a href="/admin/artworks/{{ comment.artwork_id }}">{{ comment.artwork.title | truncate(80) }}</a> · {{ context.format_time(comment.created_at) }}</span></p>
-    <div class="cluster">
-      {% for reason, count in reports.most_common() %}
-      <span class="badge error">Reported{{ " as " ~ reason if reason != "other" }}{{ " × " ~ count if count > 1 }}</span>
-      {% endfor %}
-      {% if comment.status == "hidden" %}<span class="badge warning">Hidden</span>{% endif %}
-      {% if comment.author and not comment.author.can_comment %}<span class="badge">Stopped from commenting</span>{% endif %}
+{% if page.items %}
+<div class="card flush">
+  {% for comment in page.items %}
+  {% set reports = report_counts[comment.id] %}
+  <article class="comment-row" aria-label="Comment by {{ comment.display_name }}">
+    <div class="stack tight">
+      <div class="cluster">
+        <strong class="user-text" dir="auto">{{ comment.display_name }}</strong>
+        {% for reason, count in reports.most_common() %}
+        <span class="badge error">Reported{{ " as " ~ reason if reason != "other" }}{{ " × " ~ count if count > 1 }}</span>
+        {% endfor %}
+        {% if comment.status == "hidden" %}<span class="badge warning">Hidden</span>{% endif %}
+        {% if comment.author and not comment.author.can_comment %}<span class="badge">Stopped from commenting</span>{% endif %}
+      </div>
+      <p class="user-text" dir="auto">{{ comment.body }}</p>
+      <p class="hint">
+        <a href="/admin/artworks/{{ comment.artwork_id }}">{{ comment.artwork.title | truncate(80) }}</a>
+        · {{ context.format_time(comment.created_at) }}
+      </p>
     </div>
-  </div>
-  <div class="cluster spread">
-    <p class="user-text" dir="auto">{{ comment.body }}</p>
-  </div>
-  <div class="cluster">
-    {% if comment.status == "hidden" %}
-    {{ render_action("Restore", comment.id ~ "/restore") }}
-    {% else %}
-    {{ render_action("Hide", comment.id ~ "/hide", "primary" if reports else "") }}
-    {% endif %}
-    {% if reports %}{{ render_action("Dismiss reports", comment.id ~ "/dismiss-reports") }}{% endif %}
-    {% if comment.author and comment.author.can_comment %}
-    {{ render_action("Stop from commenting", "stopped/" ~ comment.user_id, "quiet", "Stop " ~ comment.display_name ~ " from commenting on any artwork?") }}
-    {% endif %}
-  </div>
-</article>
+    <div class="cluster">
+      {% if comment.author and comment.author.can_comment %}
+      {{ render_action("Stop from commenting", "stopped/" ~ comment.user_id, "quiet", "Stop " ~ comment.display_name ~ " from commenting on any artwork?") }}
+      {% endif %}
+      {% if reports %}{{ render_action("Dismiss reports", comment.id ~ "/dismiss-reports") }}{% endif %}
+      {% if comment.status == "hidden" %}
+      {{ render_action("Restore", comment.id ~ "/restore") }}
+      {% else %}
+      {{ render_action("Hide", comment.id ~ "/hide", "primary" if reports else "") }}
+      {% endif %}
+    </div>
+  </article>
+  {% endfor %}
+</div>
+{{ render_pagination(page) }}
 {% else %}
 <div class="card">
   {% if query.q %}
@@ -60,6 +68,5 @@
   {{ render_empty_state("chatbubbles", "No comments yet", "Signed-in visitors can comment on artworks in the app.") }}
   {% endif %}
 </div>
-{% endfor %}
-{% if page.items %}{{ render_pagination(page) }}{% endif %}
+{% endif %}
 {% endblock %}
