@@ -3,9 +3,8 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from sotto.email_addresses import MAX_EMAIL_LENGTH
 from sotto.orm import Base, define_exact_string, generate_id, get_utc_now
-
-MAX_EMAIL_LENGTH = 254
 
 
 class StaffAccount(Base):

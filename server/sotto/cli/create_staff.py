@@ -2,10 +2,10 @@ import sys
 from typing import Annotated
 
 import typer
-from email_validator import EmailNotValidError, validate_email
 
 from sotto.admin.staff.service import change_password, create_account, find_account
 from sotto.cli.startup import connect_database, load_settings
+from sotto.email_addresses import InvalidEmailError, normalize_email
 from sotto.passwords import InvalidPasswordError
 
 
@@ -17,9 +17,9 @@ def create_staff(
 ) -> None:
     """Create a back-office account. Asks for its password."""
     try:
-        validate_email(email, check_deliverability=False)
-    except EmailNotValidError as error:
-        sys.exit(f"{email!r} is not an email address. {error}")
+        email = normalize_email(email)
+    except InvalidEmailError:
+        sys.exit(f"{email!r} is not an email address.")
     database = connect_database(load_settings().database_url)
     with database.session_factory.begin() as session:
         account = find_account(session, email)

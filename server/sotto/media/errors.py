@@ -8,3 +8,14 @@ class InvalidMediaError(SottoError):
 
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_media"
+
+
+class StorageFullError(SottoError):
+    status_code = HTTPStatus.INSUFFICIENT_STORAGE
+    code = "storage_full"
+
+    def __init__(self) -> None:
+        super().__init__(
+            "The server has no room for more files. "
+            "Ask the person who runs it to free some space, then try again."
+        )

@@ -8,6 +8,8 @@ from starlette.datastructures import ImmutableMultiDict, UploadFile
 
 FormText = ImmutableMultiDict[str, str]
 
+# WTForms converts parts of a name to list indices, and fails on long or non-ASCII numbers.
+FIELD_NAME = re.compile(r"[ -~]{1,200}")
 # Control characters other than tab and line feed, and surrogates, which UTF-8 cannot encode.
 # Removing the carriage return also makes lengths agree with the browser's maxlength.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ud800-\udfff]")
@@ -20,7 +22,7 @@ async def read_form_text(request: Request) -> FormText:
         [
             (name, UNSTORABLE_CHARACTERS.sub("", value))
             for name, value in form_data.multi_items()
-            if isinstance(value, str)
+            if isinstance(value, str) and FIELD_NAME.fullmatch(name)
         ]
     )
 

@@ -4,6 +4,7 @@ from wtforms import Field, Form, StringField, TextAreaField
 from wtforms.validators import DataRequired, ValidationError
 
 from sotto.catalog.models import SHORT_TEXT_LENGTH
+from sotto.email_addresses import InvalidEmailError, normalize_email
 from sotto.web.forms import strip_text
 
 # A TEXT column holds 65,535 bytes, and a character takes up to four.
@@ -46,3 +47,12 @@ def define_text_field(
 
 def define_prose_field(label: str, description: str = "") -> Field:
     return define_text_field(label, MAX_PROSE_LENGTH, row_count=7, description=description)
+
+
+def validate_email(form: Form, field: Field) -> None:
+    if not field.data:
+        return
+    try:
+        normalize_email(field.data)
+    except InvalidEmailError as error:
+        raise ValidationError("Enter an email address, such as name@example.com.") from error

@@ -11,6 +11,7 @@ from sotto.admin.context import RequestContext
 from sotto.admin.fields.form import RecordForm
 from sotto.admin.records.resource import Resource
 from sotto.admin.wording import join_phrases
+from sotto.errors import InvalidRequestError, SottoError
 from sotto.web.forms import FormText
 from sotto.web.rendering import FlashCategory, redirect_to, set_flash
 
@@ -54,16 +55,19 @@ class RecordEditor:
         )
 
         savepoint = session.begin_nested()
-        with session.no_autoflush:
-            warning = resource.apply_form(self._context, form, record)
-            missing = join_phrases(resource.list_missing(record)) if should_publish else ""
-        if missing and was_published:
+        try:
+            with session.no_autoflush:
+                warning = resource.apply_form(self._context, form, record)
+                missing = join_phrases(resource.list_missing(record)) if should_publish else ""
+            if missing and was_published:
+                raise InvalidRequestError(
+                    f"A published {resource.singular_name} needs {missing}. "
+                    "Add what is missing, or unpublish it."
+                )
+        except SottoError as error:
             savepoint.rollback()
-            form.form_errors.append(
-                f"Nothing was saved. A published {resource.singular_name} needs {missing}. "
-                "Add what is missing, or unpublish it."
-            )
-            return self._render_form(form, HTTPStatus.UNPROCESSABLE_ENTITY)
+            form.form_errors.append(f"Nothing was saved. {error.message}")
+            return self._render_form(form, error.status_code)
         if resource.is_publishable:
             record.is_published = should_publish and not missing
         # A form may change only related rows, such as a pin, which SQLAlchemy would not count.

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, inspect
 
 from sotto.admin.context import RequestContext
 from sotto.admin.fields.form import RecordForm
-from sotto.admin.section import Link
+from sotto.admin.section import AttentionItem, Link
 from sotto.media.models import MediaAsset
 from sotto.orm import Base
 
@@ -84,6 +84,9 @@ class Resource(Generic[RecordT]):
             "published": ListFilter("Published", is_published.is_(True)),
             "drafts": ListFilter("Drafts", is_published.is_(False)),
         }
+
+    def list_attention_items(self, context: RequestContext) -> list[AttentionItem]:
+        return []
 
     def build_record(self, context: RequestContext) -> RecordT:
         """Return the unsaved record that fills an empty form."""

@@ -9,9 +9,15 @@ from sotto.admin.context import ContextDependency, RequestContext, WriteContextD
 from sotto.admin.paging import ListQueryDependency, build_search_filter, load_page
 from sotto.admin.records.editing import RecordEditor
 from sotto.admin.records.resource import Resource
+from sotto.admin.section import NavigationEntry, NavigationGroup, Section
 from sotto.errors import NotFoundError
 from sotto.web.forms import FormDependency
 from sotto.web.rendering import redirect_to, set_flash
+
+
+def build_resource_section(resource: Resource[Any], group: NavigationGroup) -> Section:
+    entry = NavigationEntry(resource.plural_name, resource.url, resource.icon, group)
+    return Section(build_resource_router(resource), [entry], resource.list_attention_items)
 
 
 def build_resource_router(resource: Resource[Any]) -> APIRouter:
@@ -41,6 +47,14 @@ def build_resource_router(resource: Resource[Any]) -> APIRouter:
             "is_narrowed": bool(query.q) or filter_name in filters,
         }
         return context.render_page(resource.list_template, values)
+
+    @router.get("/options")
+    def list_options(context: ContextDependency, query: ListQueryDependency) -> Response:
+        """Return the search results that a ReferenceField shows."""
+        search_filter = build_search_filter(query.q, resource.search_columns)
+        page = load_page(context.session, resource.select_records().where(search_filter), 1)
+        values = {"resource": resource, "page": page}
+        return context.render_page("admin/records/options.html", values)
 
     @router.get("/new")
     def show_new_record(context: ContextDependency) -> Response:

@@ -8,14 +8,11 @@ from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from sotto.admin.models import StaffAccount, StaffSession
+from sotto.email_addresses import normalize_email
 from sotto.orm import get_utc_now
 from sotto.passwords import hash_password, validate_new_password
 
 SESSION_IDLE_TIMEOUT = timedelta(hours=12)
-
-
-def normalize_email(email: str) -> str:
-    return email.strip().lower()
 
 
 def find_account(session: Session, email: str) -> StaffAccount | None:

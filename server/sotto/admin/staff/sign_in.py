@@ -6,6 +6,8 @@ from wtforms import EmailField, PasswordField
 from wtforms.validators import DataRequired, InputRequired
 
 from sotto.admin.fields.form import AdminForm
+from sotto.admin.fields.text import validate_email
+from sotto.email_addresses import normalize_email
 from sotto.admin.staff import service
 from sotto.admin.staff.middleware import SESSION_TOKEN_KEY, SIGN_IN_PATH
 from sotto.database import DatabaseDependency, SessionDependency
@@ -24,7 +26,7 @@ router = APIRouter()
 
 
 class SignInForm(AdminForm):
-    email = EmailField("Email", [DataRequired("Enter your email.")])
+    email = EmailField("Email", [DataRequired("Enter your email."), validate_email])
     password = PasswordField("Password", [InputRequired("Enter your password.")])
 
 
@@ -44,7 +46,7 @@ def sign_in(
     if not form.validate():
         return _render_sign_in(request, form, HTTPStatus.UNPROCESSABLE_ENTITY)
 
-    email = service.normalize_email(form.email.data)
+    email = normalize_email(form.email.data)
     address = request.client.host if request.client else ""
     subjects_by_limit = {
         EMAIL_AND_ADDRESS_LIMIT: f"{email} {address}",

@@ -150,29 +150,6 @@
   -webkit-line-clamp: 2;
 }
 
-.attention-grid {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 340px), 1fr));
-  gap: 20px;
-}
-
-.attention-heading {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  color: inherit;
-  text-decoration: none;
-}
-
-.attention-heading h3 {
-  flex: 1;
-}
-
-.attention-heading .thumbnail {
-  width: 40px;
-  height: 40px;
-}
-
 @media (pointer: coarse) {
   .sidebar nav a {
     min-height: var(--target);

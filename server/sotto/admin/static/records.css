@@ -133,3 +133,34 @@
     display: none;
   }
 }
+
+a.card {
+  color: inherit;
+  text-decoration: none;
+}
+
+a.card:hover {
+  border-color: var(--gold);
+}
+
+.floor-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(100%, 260px), 1fr));
+  gap: 20px;
+}
+
+.floor-grid .card {
+  display: grid;
+  align-content: start;
+  padding: 12px 12px 16px;
+}
+
+.floor-grid img {
+  width: 100%;
+  aspect-ratio: 4 / 3;
+  margin-bottom: 12px;
+  padding: 12px;
+  border-radius: var(--radius);
+  background: var(--night);
+  object-fit: contain;
+}

@@ -5,7 +5,24 @@
 {% block title %}Dashboard{% endblock %}
 
 {% block content %}
-{% block overview %}{% endblock %}
+<section class="museum-banner">
+  {% if context.museum.image %}<img src="{{ context.museum.image.url }}" alt="">{% endif %}
+  <p class="eyebrow">{{ context.today.strftime("%A") }} {{ context.today.day }} {{ context.today.strftime("%B") }}</p>
+  <h2 class="truncated">{{ context.museum.name }}</h2>
+</section>
+<div class="statistics">
+  {% for count, label, url in [
+    (exhibition_count, "Exhibitions on show", "/admin/exhibitions"),
+    (event_count, "Upcoming events", "/admin/events"),
+    (tour_count, "Published tours", "/admin/tours"),
+    (artwork_count, "Published artworks", "/admin/artworks"),
+  ] %}
+  <a class="card" href="{{ url }}">
+    <span class="statistic">{{ "{:,}".format(count) }}</span>
+    <span class="hint">{{ label }}</span>
+  </a>
+  {% endfor %}
+</div>
 <h2>Needs attention</h2>
 {% if attention_items %}
 <div class="attention-grid">

@@ -2,7 +2,7 @@
 {% from "web/macros.html" import render_csrf_input, render_icon, render_notice with context %}
 
 {% block head %}
-{% for name in ["layout", "records", "editors"] %}
+{% for name in ["layout", "records", "dashboard", "editors", "pin-picker"] %}
 <link rel="stylesheet" href="{{ static_url }}/{{ name }}.css">
 {% endfor %}
 <script type="module" src="{{ static_url }}/forms.js"></script>

@@ -104,7 +104,6 @@ textarea {
 }
 
 textarea {
-  min-height: 120px;
   resize: vertical;
 }
 

@@ -1,0 +1,142 @@
+from collections.abc import Mapping
+from datetime import date
+from typing import Any
+from zoneinfo import available_timezones
+from urllib.parse import urlsplit
+import re
+
+from fastapi import APIRouter, Response
+from sqlalchemy import ColumnElement, Select, and_, func, not_, or_, select
+from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm.attributes import set_committed_value
+from wtforms import BooleanField, Field, FieldList, SelectField
+from wtforms.validators import DataRequired, Length, ValidationError
+
+from sotto.accounts.models import Favourite, Unlock
+from sotto.admin.catalog.resource import PinnedResource, build_attention_item, find_usages, list_absent
+from sotto.admin.catalog.stops import stop_resource
+from sotto.admin.context import ContextDependency, RequestContext, WriteContextDependency, format_date
+from sotto.admin.fields.form import RecordForm
+from sotto.admin.fields.hours import HoursExceptionForm, WeekForm
+from sotto.admin.fields.position import PinField, PositionForm, describe_floor, describe_pin
+from sotto.admin.fields.quiz import QuizForm
+from sotto.admin.fields.related import MediaField, ReferenceField, define_alt_text_field
+from sotto.admin.fields.scalars import MuseumTimeField, define_date_field, define_enum_field, define_integer_field
+from sotto.admin.fields.stop_order import StopOrderField
+from sotto.admin.fields.text import define_prose_field, define_text_field, validate_email
+from sotto.admin.fields.values import ValueField
+from sotto.admin.paging import count_rows
+from sotto.admin.records.editing import RecordEditor
+from sotto.admin.records.resource import ListFilter, Resource, Row
+from sotto.admin.records.routes import build_resource_section
+from sotto.admin.section import AttentionItem, Link, NavigationEntry, NavigationGroup, Section
+from sotto.admin.uploads import UploadKind
+from sotto.admin.wording import format_count, join_phrases
+from sotto.catalog.codes import generate_artwork_code
+from sotto.catalog.enums import ExhibitionKind, FacilityType, OutletType, PinCategory, TourCategory
+from sotto.catalog.models import FLOOR_LEVELS, LONG_TEXT_LENGTH, Artwork, Event, Exhibition, MapFloor, MapPin, Museum, Outlet, Stop, Tour
+from sotto.catalog.pins import PIN_REFERENCE_COLUMNS, STANDALONE_PIN_CATEGORIES, release_pin
+from sotto.comments.models import Comment, CommentStatus
+from sotto.media.service import create_silhouette
+from sotto.web.forms import FormDependency, FormText
+
+CATEGORY_LABELS = {
+    TourCategory.DISPLAY: "Long-term display",
+    TourCategory.SPECIAL: "Special exhibition",
+    TourCategory.BUILDING: "Building history",
+    TourCategory.KIDS: "Kids",
+}
+
+
+class TourForm(RecordForm):
+    title = define_text_field("Title", is_required=True)
+    category = define_enum_field("Category", CATEGORY_LABELS)
+    summary = define_prose_field("Summary")
+    exhibition = ReferenceField(
+        "Exhibition",
+        Exhibition,
+        "/admin/exhibitions",
+        description="The app hides the tour once its exhibition has ended.",
+    )
+    image = MediaField("Cover picture", UploadKind.IMAGE)
+    image_alt_text = define_alt_text_field()
+    stops = StopOrderField("Order of the stops")
+
+
+class TourResource(Resource[Tour]):
+    model = Tour
+    slug = "tours"
+    singular_name = "tour"
+    plural_name = "Tours"
+    description = "Audio tours, each a series of stops."
+    icon = "headset"
+    form_class = TourForm
+    form_template = "admin/catalog/tour.html"
+    search_columns = (Tour.title, Tour.summary)
+    column_headings = ("Stops", "Exhibition")
+
+    def get_title(self, record: Tour) -> str:
+        return record.title
+
+    def select_records(self) -> Select[Tour]:
+        return (
+            select(Tour)
+            .options(joinedload(Tour.image), joinedload(Tour.exhibition), selectinload(Tour.stops))
+            .order_by(Tour.title, Tour.id)
+        )
+
+    def describe_row(self, context: RequestContext, record: Tour) -> Row:
+        exhibition_title = record.exhibition.title if record.exhibition else ""
+        cells = [format_count(len(record.stops), "stop"), exhibition_title]
+        return Row(CATEGORY_LABELS[record.category], cells, record.image)
+
+    def build_filters(self, context: RequestContext) -> Mapping[str, ListFilter]:
+        is_withheld = or_(
+            not_(Tour.stops.any(Stop.is_published)),
+            Tour.exhibition.has(not_(Exhibition.is_published)),
+        )
+        hidden = ListFilter("Not in the app", and_(Tour.is_published, is_withheld))
+        return {**super().build_filters(context), "hidden": hidden}
+
+    def list_attention_items(self, context: RequestContext) -> list[AttentionItem]:
+        return [build_attention_item(context, self, "hidden", "Published tours not in the app")]
+
+    def build_record(self, context: RequestContext) -> Tour:
+        exhibition_id = context.request.query_params.get("exhibition", "")
+        exhibition = context.session.get(Exhibition, exhibition_id)
+        if exhibition is None:
+            return Tour()
+        is_special = exhibition.kind == ExhibitionKind.SPECIAL
+        return Tour(
+            title=exhibition.title,
+            category=TourCategory.SPECIAL if is_special else TourCategory.DISPLAY,
+            exhibition=exhibition,
+            image=exhibition.image,
+            image_alt_text=exhibition.image_alt_text,
+        )
+
+    def list_missing(self, record: Tour) -> list[str]:
+        has_draft_exhibition = record.exhibition and not record.exhibition.is_published
+        return list_absent(
+            {
+                "a cover picture": record.image,
+                "a published stop": any(stop.is_published for stop in record.stops),
+                "its exhibition to be published": not has_draft_exhibition,
+            }
+        )
+
+    def describe_stops(self, context: RequestContext, record: Tour) -> dict[str, Row]:
+        """Return the row of each stop by its id, loaded in one query."""
+        stops = context.session.scalars(stop_resource.select_records().where(Tour.id == record.id))
+        return {stop.id: stop_resource.describe_row(context, stop) for stop in stops}
+
+    def list_dependents(self, context: RequestContext, record: Tour) -> list[str]:
+        return [f"Stop {stop.label_number}, {stop.title}" for stop in record.stops]
+
+    def delete_record(self, context: RequestContext, record: Tour) -> None:
+        for stop in record.stops:
+            stop_resource.delete_record(context, stop)
+        super().delete_record(context, record)
+
+
+section = build_resource_section(TourResource(), NavigationGroup.CONTENT)
