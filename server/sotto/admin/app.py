@@ -4,7 +4,17 @@ from fastapi import FastAPI, Response
 from starlette.middleware import Middleware
 
 from sotto.admin import dashboard, uploads
-from sotto.admin.catalog import artworks, events, exhibitions, floors, museum, outlets, pins, stops, tours
+from sotto.admin.catalog import (
+    artworks,
+    events,
+    exhibitions,
+    floors,
+    museum,
+    outlets,
+    pins,
+    stops,
+    tours,
+)
 from sotto.admin.sections import faq, imports, labels, memberships, moderation
 from sotto.admin.staff import accounts, sign_in
 from sotto.admin.staff.middleware import RequireStaffMiddleware

@@ -45,7 +45,7 @@ def build_search_filter(
     return and_(true(), *word_filters)
 
 
-def count_rows(session: Session, statement: Select[Any]) -> int:
+def count_rows(session: Session, statement: Select[*tuple[Any, ...]]) -> int:
     return session.execute(
         select(func.count()).select_from(statement.order_by(None).subquery())
     ).scalar_one()

@@ -20,9 +20,22 @@ class StaffClient(TestClient):
         data = {"csrf_token": self.read_csrf_token(), **(fields or {})}
         return self.post(url, data=data, **options)
 
+    def upload_file(self, upload_kind, path):
+        files = {"file": (path.name, path.read_bytes())}
+        return self.submit(f"/admin/uploads/{upload_kind}", files=files)
+
+    def delete_record(self, record_url):
+        """Open the record's confirmation page, and confirm."""
+        version = find_input_value(self.get(record_url).text, "version")
+        return self.submit(f"{record_url}/delete", {"version": version})
+
     def sign_in(self, email=STAFF_EMAIL, password=STAFF_PASSWORD):
         return self.submit("/admin/sign-in", {"email": email, "password": password})
 
 
 def find_input_value(html, name):
     return re.search(rf'name="{name}"[^>]* value="([^"]*)"', html).group(1)
+
+
+def find_asset_id(html):
+    return re.search(r'data-asset-id="([^"]*)"', html).group(1)

@@ -49,7 +49,8 @@ def find_usages(
         Link(title, f"{list_url}/{record_id}", kind)
         for record_id, title in context.session.execute(statement.limit(MAX_USAGE_LINKS))
     ]
-    if remaining_count := count_rows(context.session, select(model.id).where(column == value)) - len(links):
+    remaining_count = count_rows(context.session, statement) - len(links)
+    if remaining_count > 0:
         links.append(Link(f"And {remaining_count:,} more", list_url, f"{kind}s"))
     return links
 

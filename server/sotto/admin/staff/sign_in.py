@@ -7,10 +7,10 @@ from wtforms.validators import DataRequired, InputRequired
 
 from sotto.admin.fields.form import AdminForm
 from sotto.admin.fields.text import validate_email
-from sotto.email_addresses import normalize_email
 from sotto.admin.staff import service
 from sotto.admin.staff.middleware import SESSION_TOKEN_KEY, SIGN_IN_PATH
 from sotto.database import DatabaseDependency, SessionDependency
+from sotto.email_addresses import normalize_email
 from sotto.passwords import verify_password
 from sotto.rate_limits.service import RateLimit, RateLimitedError
 from sotto.web.forms import FormDependency
