@@ -9,6 +9,7 @@ from typing import Annotated
 import typer
 from rich.console import Console
 from rich.progress import MofNCompleteColumn, Progress
+from sqlalchemy.exc import DBAPIError
 
 from sotto.cli.startup import connect_database, load_settings
 from sotto.imports.dates import DateOrder
@@ -67,6 +68,8 @@ def run_import(
                 apply_plan(session, importer, plan, partial(progress.advance, saving_task))
     except ImportFileError as error:
         sys.exit(f"{path}: {error.message}")
+    except DBAPIError as error:
+        sys.exit(f"The import failed with a database error: {error.orig}")
     _print_mapping(importer, table, mapping)
     if is_dry_run:
         _print_preview(importer, plan)

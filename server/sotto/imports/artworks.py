@@ -8,7 +8,7 @@ from sotto.imports.errors import RowError
 from sotto.imports.fields import ImportField
 from sotto.imports.importer import Importer, ImportOptions, Record
 
-MAX_BODY_LENGTH = 10_000
+MAX_BODY_LENGTH = 16_000
 
 ARTWORK_FIELDS = (
     ImportField(

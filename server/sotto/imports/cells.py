@@ -8,7 +8,7 @@ from sotto.imports.errors import RowError
 from sotto.imports.fields import ImportField
 
 # Only known tags are markup: real titles include "<no title>" and "Screens <> score".
-TAG_ATTRIBUTES = r"(?:\s+[\w-]+=[^<>]*)?\s*/?"
+TAG_ATTRIBUTES = r"(?:\s+[\w-]+=[^<>]*|\s*/?)"
 LINE_BREAK_TAG = re.compile(rf"</?(?:br|p|div|li){TAG_ATTRIBUTES}>", re.IGNORECASE)
 INLINE_TAG = re.compile(
     rf"</?(?:a|b|cite|em|font|i|ol|s|span|strong|sub|sup|u|ul){TAG_ATTRIBUTES}>", re.IGNORECASE
@@ -16,8 +16,8 @@ INLINE_TAG = re.compile(
 # html.unescape alone also replaces names without a semicolon, as in "Cut&copy".
 CHARACTER_REFERENCE = re.compile(r"&#?\w{1,32};")
 TERMINAL_COLOR_CODE = re.compile(r"\x1b\[[\d;]*m")
-# Control characters other than white space, soft hyphens, zero-width spaces and surrogates.
-INVISIBLE_CHARACTER = re.compile("[\0-\x08\x0e-\x1b\x7f-\x9f\xad\u200b\ufeff\ud800-\udfff]")
+# Control characters other than white space, soft hyphens and zero-width spaces.
+INVISIBLE_CHARACTER = re.compile("[\0-\x08\x0e-\x1b\x7f-\x9f\xad\u200b\ufeff]")
 SPREADSHEET_ERRORS = {"#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
 # Exporters write ="0012" so that Excel keeps the zeros.
 TEXT_FORMULA = re.compile(r'^="([^"]*)"$')

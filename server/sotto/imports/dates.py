@@ -50,8 +50,8 @@ def parse_date(text: str, order: DateOrder | None) -> date:
         if day_first_date != month_first_date:
             raise RowError(
                 f"The date “{text}” could be {format_date(day_first_date)} or "
-                f"{format_date(month_first_date)}. Choose the date order, or write it as "
-                f"{day_first_date.isoformat()} (year, month, day)."
+                f"{format_date(month_first_date)}. Choose the date order, or write "
+                f"{day_first_date.isoformat()} or {month_first_date.isoformat()}."
             )
     return month_first_date
 

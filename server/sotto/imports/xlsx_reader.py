@@ -88,7 +88,8 @@ def _format_cell(cell: Any) -> str:
         case None:
             return ""
         case str(text):
-            return str(unescape(text))
+            # An escape such as _xD83D_ is a UTF-16 code unit, which may be half of a pair.
+            return str(unescape(text)).encode("utf-16", "surrogatepass").decode("utf-16", "replace")
         case datetime() as value if value.time() == time.min:
             return value.date().isoformat()
         case bool(value):

@@ -103,6 +103,12 @@ def test_a_workbook_keeps_the_zeros_that_excel_shows():
     assert list_cells(workbook) == [["2014.10", "007", "1912"]]
 
 
+def test_the_escapes_of_a_workbook_become_storable_text():
+    workbook = build_workbook(["Accession", "Title"], ["_xD83D__xDE00_", "_xD83D_ Swell"])
+
+    assert list_cells(workbook) == [["😀", "\ufffd Swell"]]
+
+
 def test_the_sheet_with_the_known_headers_is_read():
     workbook = build_workbook(["Notes", "by", "the", "registrar"], ["None"])
     sheet = workbook.create_sheet("Objects")

@@ -135,6 +135,16 @@
   box-decoration-break: clone;
 }
 
+@media (width < 1100px) {
+  .import-table :is(th, td) {
+    padding-inline: 10px;
+  }
+
+  .import-table .truncated {
+    min-width: 4em;
+  }
+}
+
 .import-sample .truncated {
   width: max-content;
   max-width: 240px;

@@ -26,11 +26,12 @@ from sotto.imports.plan import ImportPlan, format_value
 from sotto.imports.service import apply_plan, plan_import
 from sotto.imports.table import Table
 from sotto.imports.uploads import create_upload, delete_upload, find_upload, load_table
-from sotto.web.forms import FormDependency, UploadDependency
+from sotto.web.forms import UNSTORABLE_CHARACTERS, FormDependency, UploadDependency
 from sotto.web.rendering import redirect_to, set_flash
 
 IMPORTS_URL = "/admin/imports"
 IMPORTERS = {importer.name: importer for importer in (ArtworkImporter(), MemberImporter())}
+TAB_LABELS = {"rejected": "Rejected rows", "changed": "Rows to change", "added": "Rows to add"}
 
 router = APIRouter(prefix="/imports")
 
@@ -65,7 +66,8 @@ def upload_file(
         table = read_table(file.file, file.filename, importer.fields)
     except ImportFileError as error:
         return _render_upload_page(context, {importer.name: error.message})
-    upload = create_upload(context.session, importer.name, file.filename, table)
+    file_name = UNSTORABLE_CHARACTERS.sub("", file.filename)
+    upload = create_upload(context.session, importer.name, file_name, table)
     return redirect_to(f"{IMPORTS_URL}/{upload.id}")
 
 
@@ -95,7 +97,7 @@ def show_preview(
             "pending": pending,
             "options": options,
             "plan": plan,
-            "tabs": [(name, name.capitalize()) for name in rows_by_tab],
+            "tabs": [(name, TAB_LABELS[name]) for name in rows_by_tab],
             "tab": tab,
             "page": _slice_page(rows_by_tab.get(tab, []), query.page),
             "format_value": format_value,

@@ -80,27 +80,29 @@
     {% else %}
     <p class="muted">Nothing has been saved yet.</p>
     {% endif %}
-    <a class="button" href="{{ pending.url }}?{{ request.query_params }}">{{ render_icon("chevron-back") }} Columns and options</a>
-    {% if plan.write_count and not plan.rejected %}
-    <form method="post" action="{{ pending.url }}/apply?{{ request.query_params }}">
-      {{ render_csrf_input() }}
-      <input type="hidden" name="fingerprint" value="{{ plan.compute_fingerprint() }}">
-      <button class="button primary" data-busy-label="Importing…">
-        Import {{ "{:,}".format(plan.write_count) }} row{{ "s" if plan.write_count > 1 }}
-      </button>
-    </form>
-    {% else %}
-    <form method="post" action="{{ pending.url }}/cancel">
-      {{ render_csrf_input() }}
-      <button class="button primary">Choose another file</button>
-    </form>
-    {% endif %}
+    <div class="cluster">
+      <a class="button" href="{{ pending.url }}?{{ request.query_params }}">{{ render_icon("chevron-back") }} Columns and options</a>
+      {% if plan.write_count and not plan.rejected %}
+      <form method="post" action="{{ pending.url }}/apply?{{ request.query_params }}">
+        {{ render_csrf_input() }}
+        <input type="hidden" name="fingerprint" value="{{ plan.compute_fingerprint() }}">
+        <button class="button primary" data-busy-label="Importing…">
+          Import {{ "{:,}".format(plan.write_count) }} row{{ "s" if plan.write_count > 1 }}
+        </button>
+      </form>
+      {% else %}
+      <form method="post" action="{{ pending.url }}/cancel">
+        {{ render_csrf_input() }}
+        <button class="button primary">Choose another file</button>
+      </form>
+      {% endif %}
+    </div>
   </div>
 </section>
 
 {% if page.items %}
-{{ render_filter_tabs(tabs) }}
-<div class="card flush" role="region" aria-label="{{ tab | capitalize }} rows" tabindex="0">
+{% if tabs | length > 1 %}{{ render_filter_tabs(tabs) }}{% else %}<h2>{{ tabs[0][1] }}</h2>{% endif %}
+<div class="card flush" role="region" aria-label="Rows" tabindex="0">
   <table class="import-table">
     {% if tab == "rejected" %}{{ render_rejected_rows() }}
     {% elif tab == "changed" %}{{ render_changed_rows() }}

@@ -67,7 +67,7 @@
 {% call render_notice("Printing") %}
 <ul>
   <li>Print on A4 at 100%, on matt paper. Each sheet holds {{ labels_per_sheet }} labels of {{ label_size }}, with crop marks.</li>
-  <li>A label keeps working when you edit its artwork. Reprint it only if you make the artwork app-only or change a stop number.</li>
+  <li>A code keeps working when you edit its artwork. Only making the artwork app-only gives it a new code, which needs a new label.</li>
   <li>The label of an app-only work doesn’t name it. Its title is printed outside the crop marks, for you.</li>
 </ul>
 {% endcall %}
