@@ -24,7 +24,10 @@ test('the QR code on the printed label of an imported artwork opens it in the ap
 }) => {
   const reference = randomUUID().slice(0, 8);
   const title = `Łódź Étude ${reference}`;
-  await uploadImportFile(staffPage, 'artworks', ['Ref;Title;Maker', `${reference};${title};Ana Ruiz`]);
+  await uploadImportFile(staffPage, 'artworks', [
+    'Ref;Title;Maker',
+    `${reference};${title};Ana Ruiz`,
+  ]);
   await staffPage.getByLabel('Accession number').selectOption('A · Ref');
   await staffPage.getByLabel('Publish every artwork in the file').check();
   await openImportPreview(staffPage);

@@ -84,7 +84,7 @@ class ArtworkImporter(Importer):
                 raise RowError("A new artwork needs a title. Write “Untitled” if it has none.")
             empty_values = {field.name: "" for field in self.fields}
             return empty_values | values | {"is_published": options.should_publish}
-        # An app-only work is published from its own page, which checks that it has its pictures.
+        # An app-only work is published from its own page, which checks that it has a picture.
         should_publish = options.should_publish and not stored["exclusive"]
         return stored | values | {"is_published": stored["is_published"] or should_publish}
 

@@ -95,7 +95,7 @@ def _build_exclusive_label(artwork: Artwork) -> Label:
         details="Scan the code to unlock it. It stays on your phone after your visit.",
         code=artwork.qr_code,
         is_exclusive=True,
-        staff_note=f"Unlocks “{artwork.title}”",
+        staff_note=f"The label above unlocks “{artwork.title}”",
     )
 
 

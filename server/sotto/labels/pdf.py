@@ -73,7 +73,7 @@ def _draw_slot(canvas: Canvas, label: Label, slot_index: int) -> None:
 def _build_staff_note(label: Label) -> str:
     if characters := list_unprintable_characters(label):
         code_points = " ".join(f"U+{ord(character):04X}" for character in characters)
-        return f"Check this label: it omits characters that its font lacks: {code_points}"
+        return f"The label above omits characters that its font lacks: {code_points}"
     return label.staff_note
 
 

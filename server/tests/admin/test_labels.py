@@ -96,7 +96,7 @@ def test_an_app_only_label_names_its_work_only_in_the_margin(staff_client, save)
 
     text = extract_text(request_labels(staff_client, artwork).content)
 
-    label_text, _, margin_text = text.partition("Unlocks")
+    label_text, _, margin_text = text.partition("The label above unlocks")
     assert "A hidden artwork" in label_text
     assert not any(detail in label_text for detail in ("The Visitor", "Okafor", "Neon"))
     assert "The Visitor" in margin_text
