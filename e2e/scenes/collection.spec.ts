@@ -1,26 +1,29 @@
 import { expect } from '@playwright/test';
 
-import type { Artwork, Catalog } from '@/types/catalog';
+import type { Artwork } from '@/types/catalog';
 
 import { API_URL } from '../support/addresses';
+import { changeCatalog, LONG_TEXT } from '../support/catalog-changes';
 import { scanCode, searchFor, SAMPLE_CODES } from '../support/collection';
 import type { Phone } from '../support/phone';
 import { defineScene } from '../support/scene';
 
-const LONG_TITLE =
-  'Study for the East Wall of the Customs House Long Room, with Notes on the Light at Four O’Clock, Two Alternative Borders and a Pencilled Reminder to Buy More Ultramarine';
-
-async function replaceArtworks(phone: Phone, replace: (artworks: Artwork[]) => Artwork[]) {
-  await phone.page.route(`${API_URL}/sync*`, async (route) => {
-    const catalog: Catalog = await (await phone.page.request.get(`${API_URL}/sync`)).json();
-    await route.fulfill({ json: { ...catalog, artworks: replace(catalog.artworks) } });
-  });
-}
-
 /** As a collection import leaves a work: a catalogue line and nothing else. */
 function stripArtwork(artwork: Artwork): Artwork {
   const absentFields = { imageUrl: null, imageDetails: null, stopId: null, pinId: null };
-  return { ...artwork, ...absentFields, exhibitionId: null, title: LONG_TITLE, body: '' };
+  return { ...artwork, ...absentFields, exhibitionId: null, title: LONG_TEXT, body: '' };
+}
+
+/** Damages the stored catalogue, so that the next launch has no artwork index. */
+async function deleteStoredArtworks(phone: Phone): Promise<void> {
+  await phone.openApp('/search');
+  await expect(phone.findText(/^\d+ works$/)).toBeVisible();
+  await phone.page.evaluate(async () => {
+    const cache = await caches.open('catalog');
+    for (const request of await cache.keys()) {
+      if (request.url.includes('artworks')) await cache.delete(request);
+    }
+  });
 }
 
 defineScene('scanner', async (phone) => {
@@ -79,9 +82,9 @@ defineScene('artwork-zoom', async (phone) => {
 });
 
 defineScene('artwork-without-picture', async (phone) => {
-  await replaceArtworks(phone, (artworks) => artworks.map(stripArtwork));
+  await changeCatalog(phone, ({ artworks }) => ({ artworks: artworks.map(stripArtwork) }));
   await phone.openApp('/artwork/red-sails-at-evening');
-  await expect(phone.findText(LONG_TITLE)).toBeVisible();
+  await expect(phone.findText(LONG_TEXT)).toBeVisible();
 });
 
 defineScene('artwork-locked', async (phone) => {
@@ -104,7 +107,7 @@ defineScene('unlocked-works', async (phone) => {
 });
 
 defineScene('unlocked-works-empty', async (phone) => {
-  await replaceArtworks(phone, () => []);
+  await changeCatalog(phone, () => ({ artworks: [] }));
   await phone.openApp('/unlocked-works');
   await expect(phone.findControl('Browse the collection')).toBeVisible();
 });
@@ -134,14 +137,28 @@ defineScene('collection-filtered', async (phone) => {
 });
 
 defineScene('collection-without-pictures', async (phone) => {
-  await replaceArtworks(phone, (artworks) => artworks.map(stripArtwork));
+  await changeCatalog(phone, ({ artworks }) => ({ artworks: artworks.map(stripArtwork) }));
   await phone.openApp('/search');
-  await expect(phone.findText(LONG_TITLE).first()).toBeVisible();
+  await expect(phone.findText(LONG_TEXT).first()).toBeVisible();
 });
 
 defineScene('collection-empty-offline', async (phone) => {
-  await replaceArtworks(phone, () => []);
+  await changeCatalog(phone, () => ({ artworks: [] }));
   await phone.openApp('/search');
   await expect(phone.findText('No artworks yet')).toBeVisible();
   await phone.cutConnection();
+});
+
+defineScene('collection-loading', async (phone) => {
+  await deleteStoredArtworks(phone);
+  await phone.page.route(`${API_URL}/sync*`, () => {});
+  await phone.openApp('/search');
+  await expect(phone.findControl('Loading', 'progressbar')).toBeVisible();
+});
+
+defineScene('artwork-index-unavailable', async (phone) => {
+  await deleteStoredArtworks(phone);
+  await phone.cutConnection();
+  await phone.openApp('/artwork/red-sails-at-evening');
+  await expect(phone.findControl('Try again')).toBeVisible();
 });

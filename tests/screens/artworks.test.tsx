@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { FakeApiServer } from '../fakes/fake-api-server';
-import { FakeDevice } from '../fakes/fake-device';
-import { buildCatalog, EXCLUSIVE_CODE, toTourLists } from '../fixtures/catalog';
+import { EXCLUSIVE_CODE, toTourLists } from '../fixtures/catalog';
 import { buildArtwork, buildStop, buildTourContent } from '../fixtures/records';
-import { createDeviceWithArtworks, LOCKED_TITLE, scanCode, typeQuery } from '../support/collection';
+import { LOCKED_TITLE, scanCode, typeQuery } from '../support/collection';
 import { perform, press, renderApp } from '../support/render-app';
+import { renderWithCatalog } from '../support/render-with-catalog';
 
 describe('Artwork Detail', () => {
   test('shows the artist, year, medium, location and text', async () => {
@@ -37,7 +36,7 @@ describe('Artwork Detail', () => {
 
   test('opens the player for a video stop', async () => {
     const artwork = buildArtwork({ id: 'print', title: 'Print', stopId: 'stop-103' });
-    const { getPathname } = await renderApp('/artwork/print', createDeviceWithArtworks([artwork]));
+    const { getPathname } = await renderWithCatalog('/artwork/print', { artworks: [artwork] });
 
     await press(/^Watch/);
 
@@ -72,7 +71,7 @@ describe('Artwork Detail', () => {
 
   test('offers no control for a picture, stop or pin that it lacks', async () => {
     const artwork = buildArtwork({ id: 'bare', title: 'Bare', imageUrl: null, imageDetails: null });
-    await renderApp('/artwork/bare', createDeviceWithArtworks([artwork]));
+    await renderWithCatalog('/artwork/bare', { artworks: [artwork] });
 
     expect(screen.getByText('No picture of this work yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Look closer|Listen|Show on map/ })).toBeNull();
@@ -85,7 +84,7 @@ describe('Artwork Detail', () => {
       exhibitionId: 'salt',
       stopId: 'stop-901',
     });
-    await renderApp('/artwork/wall', createDeviceWithArtworks([artwork]));
+    await renderWithCatalog('/artwork/wall', { artworks: [artwork] });
 
     expect(screen.getByRole('heading', { name: 'Wall' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Listen|Show on map|Salt and Stone/ })).toBeNull();
@@ -115,12 +114,9 @@ describe('Artwork Detail', () => {
 
 describe('a locked work', () => {
   /** The server omits such a stop, but a tour downloaded before the work was locked keeps it. */
-  function createDeviceWithLockedStop(): FakeDevice {
-    const tour = buildTourContent({ id: 'old', title: 'Old Tour' }, [
-      buildStop({ labelNumber: 5, title: 'A stop', artworkId: 'cat' }),
-    ]);
-    return new FakeDevice(new FakeApiServer(buildCatalog(toTourLists([tour]))));
-  }
+  const tour = buildTourContent({ id: 'old', title: 'Old Tour' }, [
+    buildStop({ labelNumber: 5, title: 'A stop', artworkId: 'cat' }),
+  ]);
 
   function expectLockedScreen(): void {
     expect(screen.getByRole('heading', { name: 'This work is locked' })).toBeOnTheScreen();
@@ -152,7 +148,7 @@ describe('a locked work', () => {
   );
 
   test('cannot be reached from a tour', async () => {
-    await renderApp('/tour/old', createDeviceWithLockedStop());
+    await renderWithCatalog('/tour/old', toTourLists([tour]));
     await press('Start tour');
 
     await press(/artwork/i);
@@ -161,7 +157,7 @@ describe('a locked work', () => {
   });
 
   test('cannot be reached from the keypad', async () => {
-    await renderApp('/keypad', createDeviceWithLockedStop());
+    await renderWithCatalog('/keypad', toTourLists([tour]));
     await press('5');
     await press('Play stop');
 
@@ -198,7 +194,7 @@ describe('Unlocked Works', () => {
   });
 
   test('says so when the museum has no app-only works', async () => {
-    await renderApp('/unlocked-works', createDeviceWithArtworks([]));
+    await renderWithCatalog('/unlocked-works', { artworks: [] });
 
     expect(screen.getByText('No app-only works just now')).toBeOnTheScreen();
   });

@@ -1,11 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { FakeApiServer } from '../fakes/fake-api-server';
-import { FakeDevice } from '../fakes/fake-device';
-import { buildCatalog } from '../fixtures/catalog';
 import { buildArtwork, buildEvent } from '../fixtures/records';
-import { createDeviceWithArtworks, typeQuery } from '../support/collection';
+import { typeQuery } from '../support/collection';
 import { perform, press, renderApp } from '../support/render-app';
+import { renderWithCatalog } from '../support/render-with-catalog';
 
 async function submitQueries(queries: string[]): Promise<void> {
   for (const query of queries) {
@@ -39,7 +37,7 @@ describe('results', () => {
     ['red sails', /^Red Sails/, '/artwork/red-sails'],
     ['woven', /^Woven Light, Opens 1 Feb 2027/, '/exhibition/woven'],
     ['beginners', /^Ink painting for beginners, Mon 11 Jan, 14:00/, '/event/ink-class'],
-    ['colonnade', /^Colonnade Café/, '/locate'],
+    ['colonnade', /^Colonnade Café/, '/dine-and-shop'],
     ['safari', /^Shape Safari/, '/tour/safari'],
   ])('for "%s" open their screen', async (query, name, expectedPathname) => {
     const { getPathname } = await renderApp('/search');
@@ -73,7 +71,7 @@ describe('results', () => {
     const events = [1, 2, 3, 4, 5].map((index) =>
       buildEvent({ id: `talk-${index}`, title: `Sails talk ${index}` }),
     );
-    await renderApp('/search', new FakeDevice(new FakeApiServer(buildCatalog({ events }))));
+    await renderWithCatalog('/search', { events });
     await typeQuery('sails');
     expect(screen.getAllByText(/^Sails talk/)).toHaveLength(4);
 
@@ -155,7 +153,7 @@ describe('the collection', () => {
   }
 
   test('is filtered by a chip', async () => {
-    await renderApp('/search', createDeviceWithArtworks(artworks));
+    await renderWithCatalog('/search', { artworks });
 
     await press('Mist and Mountain', 'radio');
 
@@ -163,13 +161,13 @@ describe('the collection', () => {
   });
 
   test('opens filtered from a link', async () => {
-    await renderApp('/search?exhibitionId=harbour', createDeviceWithArtworks(artworks));
+    await renderWithCatalog('/search?exhibitionId=harbour', { artworks });
 
     expect(listTitles()).toEqual(['Quay']);
   });
 
   test('has no filter for an ended exhibition', async () => {
-    await renderApp('/search?exhibitionId=salt', createDeviceWithArtworks(artworks));
+    await renderWithCatalog('/search?exhibitionId=salt', { artworks });
 
     expect(screen.queryByText('Salt and Stone')).toBeNull();
     expect(listTitles()).toEqual(['Quay', 'Peak', 'Wall']);
@@ -179,14 +177,14 @@ describe('the collection', () => {
     const manyArtworks = Array.from({ length: 400 }, (_, index) =>
       buildArtwork({ id: `work-${index}`, title: `Work ${index}` }),
     );
-    await renderApp('/search', createDeviceWithArtworks(manyArtworks));
+    await renderWithCatalog('/search', { artworks: manyArtworks });
 
     expect(screen.getByText('400 works')).toBeOnTheScreen();
     expect(listTitles().length).toBeLessThan(40);
   });
 
   test('says when it is empty', async () => {
-    await renderApp('/search', createDeviceWithArtworks([]));
+    await renderWithCatalog('/search', { artworks: [] });
 
     expect(screen.getByText('No artworks yet')).toBeOnTheScreen();
   });

@@ -1,17 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import type { Artwork } from '@/types/catalog';
-
 import { perform } from './render-app';
-import { FakeApiServer } from '../fakes/fake-api-server';
-import { FakeDevice } from '../fakes/fake-device';
-import { buildCatalog } from '../fixtures/catalog';
+import type { FakeDevice } from '../fakes/fake-device';
 
 export const LOCKED_TITLE = 'The Harbourmaster’s Cat';
-
-export function createDeviceWithArtworks(artworks: Artwork[]): FakeDevice {
-  return new FakeDevice(new FakeApiServer(buildCatalog({ artworks })));
-}
 
 export async function scanCode(device: FakeDevice, payload: string): Promise<void> {
   await perform(() => device.camera.scanCode(payload));

@@ -65,7 +65,7 @@ function describeResult(
       return {
         title: record.name,
         details: joinDetails(pin && commonStrings.floor(pin.level), record.hours),
-        href: { pathname: '/locate', params: { pinId: record.pinId } },
+        href: { pathname: '/dine-and-shop', params: { outletId: record.id } },
       };
     }
     case 'tour':

@@ -27,6 +27,8 @@ describe('matching', () => {
   test.each<[string, string, Partial<Artwork>]>([
     ['a prefix', 'ligh', { title: 'Lighthouse' }],
     ['one letter', 'z', { title: 'Zebra' }],
+    ['a title with other stop words', 'the view of delft', { title: 'A View from Delft' }],
+    ['a prefix that is a stop word', 'an', { title: 'Angel' }],
     ['a surname', 'hopper', { artist: 'Edward Hopper' }],
     ['an unaccented query', 'cezanne', { artist: 'Paul Cézanne' }],
     ['an accented query', 'CÉZANNE', { artist: 'Paul Cezanne' }],

@@ -7,7 +7,7 @@ import {
   type MatchMode,
   NAME_FIELDS,
 } from './search-query';
-import { splitTerms, toAccessionTerm } from './search-terms';
+import { isStopWord, splitTerms, toAccessionTerm } from './search-terms';
 import { TimeSlicer } from './time-slicer';
 
 export const MAX_RESULT_COUNT = 200;
@@ -99,7 +99,8 @@ function createShard(): Shard {
     fields: [...NAME_FIELDS, ...DESCRIPTION_FIELDS, ACCESSION_FIELD],
     tokenize: (text, field) =>
       field === ACCESSION_FIELD ? [toAccessionTerm(text)] : splitTerms(text),
-    processTerm: (term) => term,
+    processTerm: (term, field = '') =>
+      isStopWord(term) && DESCRIPTION_FIELDS.includes(field) ? null : term,
     // `buildQuery` has already split the query into terms.
     searchOptions: { tokenize: (term) => [term] },
   });

@@ -1,6 +1,6 @@
 import type { Query } from 'minisearch';
 
-import { listTranspositions, splitTerms, toAccessionTerm } from './search-terms';
+import { isStopWord, listTranspositions, splitTerms, toAccessionTerm } from './search-terms';
 
 export const NAME_FIELDS = ['title', 'artist'];
 export const DESCRIPTION_FIELDS = ['details', 'body'];
@@ -19,16 +19,22 @@ const DIGIT_PATTERN = /\d/;
 
 export type MatchMode = 'prefix' | 'typo';
 
-/** Matches documents that have every term of `text`, or `text` as their accession number. */
+/** Matches documents that have every keyword of `text`, or `text` as their accession number. */
 export function buildQuery(text: string, mode: MatchMode): Query {
-  const terms = [...new Set(splitTerms(text))].slice(0, MAX_TERM_COUNT);
   const textQuery: Query = {
     combineWith: 'AND',
     boost: FIELD_BOOSTS,
-    queries: terms.map(mode === 'typo' ? buildTypoQuery : buildPrefixQuery),
+    queries: selectTerms(text).map(mode === 'typo' ? buildTypoQuery : buildPrefixQuery),
   };
   if (!DIGIT_PATTERN.test(text)) return textQuery;
   return { combineWith: 'OR', queries: [textQuery, buildAccessionQuery(text)] };
+}
+
+/** Keeps stop words only if `text` has nothing else, as when "an" is the start of "angel". */
+function selectTerms(text: string): string[] {
+  const terms = [...new Set(splitTerms(text))];
+  const keywords = terms.filter((term) => !isStopWord(term));
+  return (keywords.length > 0 ? keywords : terms).slice(0, MAX_TERM_COUNT);
 }
 
 function buildPrefixQuery(term: string): Query {

@@ -18,6 +18,13 @@ const LETTER_FOLDS: Record<string, string> = {
 };
 const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
 
+const STOP_WORDS = new Set('a an and at by for from in of on the to with'.split(' '));
+
+/** A stop word occurs in most documents, so it costs the most time and selects the least. */
+export function isStopWord(term: string): boolean {
+  return STOP_WORDS.has(term);
+}
+
 /** Splits `text` into lower-case terms without accents. "O’Keeffe" is the one term "okeeffe". */
 export function splitTerms(text: string): string[] {
   return foldText(text).replace(APOSTROPHE_PATTERN, '').split(SEPARATOR_PATTERN).filter(Boolean);
