@@ -10,7 +10,7 @@ from sotto.assistant.knowledge_service import Answer
 from sotto.assistant.language.question import Question, QuestionParser
 from sotto.assistant.language.spelling import SpellingCorrector
 from sotto.assistant.models import FaqEntry
-from sotto.assistant.topic_index import TopicIndex
+from sotto.assistant.topic_index import Topic, TopicIndex
 from sotto.assistant.topics.artworks import list_artwork_topics
 from sotto.assistant.topics.content import VisibleContent
 from sotto.assistant.topics.conversation import build_referral, list_conversation_topics
@@ -20,6 +20,8 @@ from sotto.assistant.topics.listings import list_listing_topics
 from sotto.assistant.topics.locations import list_location_topics
 from sotto.assistant.topics.tours import list_tour_topics
 from sotto.sync.catalog_builder import build_catalog
+
+MIN_ARTWORK_SCORE_MARGIN = 0.1
 
 
 class KnowledgeBase:
@@ -37,13 +39,11 @@ class KnowledgeBase:
         # Artworks have their own index, so that their titles never outnumber other candidates.
         self._visit_index = TopicIndex(visit_topics)
         self._artwork_index = TopicIndex(artwork_topics, min_partial_match_term_count=2)
-        texts = (
-            text
-            for topic in visit_topics + artwork_topics
-            for text in (*topic.phrasings, topic.context)
+        spelling_corrector = SpellingCorrector(
+            _list_texts(visit_topics), _list_texts(artwork_topics)
         )
         self._question_parser = QuestionParser(
-            SpellingCorrector(texts), content.dates_by_holiday, content.list_location_names()
+            spelling_corrector, content.dates_by_holiday, content.list_location_names()
         )
 
     def is_current(self, revision: str, now: datetime) -> bool:
@@ -57,15 +57,20 @@ class KnowledgeBase:
         )
 
     def _find_answer(self, question: Question) -> Answer | None:
-        """Prefer the visit topic, unless an artwork or artist explains more of the question."""
-        matches = [
-            match
-            for index in (self._visit_index, self._artwork_index)
-            if (match := index.find_match(question))
-        ]
-        matches.sort(key=lambda match: (match.is_partial, -match.coverage))
+        """Prefer the visit topic, unless an artwork or artist matches clearly better."""
+        visit_match = self._visit_index.find_match(question)
+        artwork_match = self._artwork_index.find_match(
+            replace(question, terms=question.verbatim_terms)
+        )
+        matches = [match for match in (visit_match, artwork_match) if match]
+        if len(matches) == 2 and matches[1].score > matches[0].score + MIN_ARTWORK_SCORE_MARGIN:
+            matches.reverse()
         answers = (match.topic.answer_question(question) for match in matches)
         return next(filter(None, answers), None)
+
+
+def _list_texts(topics: list[Topic]) -> list[str]:
+    return [text for topic in topics for text in (*topic.phrasings, topic.context)]
 
 
 def load_knowledge_base(session: Session, now: datetime) -> KnowledgeBase:

@@ -22,6 +22,8 @@ from sotto.assistant.language.terms import (
 
 CANDIDATE_PHRASING_COUNT = 150
 MIN_COVERAGE = 0.7
+# Many unrelated phrasings contain these.
+UNSPECIFIC_TERMS = ASPECT_TERMS | {"artwork", "child"}
 # How much the closest phrasing counts in the ranking, where coverage counts 1.
 PHRASING_SIMILARITY_WEIGHT = 0.4
 
@@ -33,6 +35,7 @@ class Topic:
     context: str
     """Further words that the answer accounts for, but that do not name the topic."""
     answer_question: Callable[[Question], Answer | None]
+    is_eligible: Callable[[Question], bool] = lambda _: True
 
 
 @dataclass(frozen=True)
@@ -47,6 +50,10 @@ class Match:
     @property
     def is_partial(self) -> bool:
         return self.similarity == 0
+
+    @property
+    def score(self) -> float:
+        return self.coverage + PHRASING_SIMILARITY_WEIGHT * self.similarity
 
 
 class TopicIndex:
@@ -66,7 +73,7 @@ class TopicIndex:
         matches = [_compare_topic(topic, question) for topic in self._retrieve_topics(question)]
         return max(
             (match for match in matches if not match.is_partial and match.coverage >= MIN_COVERAGE),
-            key=lambda match: match.coverage + PHRASING_SIMILARITY_WEIGHT * match.similarity,
+            key=lambda match: match.score,
             default=None,
         ) or self._find_partial_match(matches, question)
 
@@ -76,7 +83,8 @@ class TopicIndex:
         scores = self._retriever.get_scores(sorted(question.terms))
         indexes = (-scores).argsort(kind="stable")[:CANDIDATE_PHRASING_COUNT]
         topics = [self._topics[index] for index in indexes if scores[index] > 0]
-        return list({id(topic): topic for topic in topics}.values())
+        unique_topics = {id(topic): topic for topic in topics}.values()
+        return [topic for topic in unique_topics if topic.is_eligible(question)]
 
     def _find_partial_match(self, matches: list[Match], question: Question) -> Match | None:
         """Without a whole phrasing, accept a topic only if no other contains every key term."""
@@ -84,15 +92,27 @@ class TopicIndex:
         is_specific = bool(key_terms - ASPECT_TERMS - INCIDENTAL_TERMS)
         if not is_specific or len(key_terms) < self._min_partial_match_term_count:
             return None
-        complete_matches = [
-            match
-            for match in matches
-            if key_terms <= match.all_terms and key_terms & match.phrasing_terms - ASPECT_TERMS
-        ]
+        complete_matches = [match for match in matches if _is_named_in_part(match, key_terms)]
         best_matches = [
             match for match in complete_matches if key_terms <= match.phrasing_terms
         ] or complete_matches
         return best_matches[0] if len(best_matches) == 1 else None
+
+
+def _is_named_in_part(match: Match, key_terms: frozenset[str]) -> bool:
+    if len(key_terms) == 1:
+        # One word of a longer phrasing is more likely a coincidence than an abbreviation.
+        phrasings = (select_key_terms(extract_terms(text)) for text in match.topic.phrasings)
+        return any(key_terms <= terms and len(terms) <= 2 for terms in phrasings)
+    return key_terms <= match.all_terms and bool(
+        key_terms & match.phrasing_terms - UNSPECIFIC_TERMS
+    )
+
+
+def _select_required_terms(phrasing_terms: frozenset[str]) -> frozenset[str]:
+    """Return the key terms, or all terms if the key terms alone would match too many questions."""
+    key_terms = select_key_terms(phrasing_terms)
+    return phrasing_terms if key_terms <= INCIDENTAL_TERMS else key_terms
 
 
 def _compare_topic(topic: Topic, question: Question) -> Match:
@@ -104,7 +124,7 @@ def _compare_topic(topic: Topic, question: Question) -> Match:
     similarities = (
         sum_term_weights(terms & question.terms) / sum_term_weights(terms | question.terms)
         for terms in phrasings
-        if (select_key_terms(terms) or terms) <= question.terms
+        if _select_required_terms(terms) <= question.terms
     )
     return Match(
         topic=topic,

@@ -8,19 +8,20 @@ import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { LinkCard } from './link-card';
+import { ReplyText } from './reply-text';
 
 export function MessageBubble({ message }: { message: ChatMessage }) {
   const styles = useBubbleStyles();
   const { role, text, screenLinks = [] } = message;
   return (
     <View style={[styles.bubble, styles[role], screenLinks.length > 0 && styles.fullWidth]}>
-      <Text
-        selectable
-        tone={role === 'user' ? 'onGold' : 'text'}
-        accessibilityHint={assistantStrings.speakers[role]}
-      >
-        {text}
-      </Text>
+      {role === 'user' ? (
+        <Text selectable tone="onGold" accessibilityHint={assistantStrings.speakers.user}>
+          {text}
+        </Text>
+      ) : (
+        <ReplyText text={text} />
+      )}
       {screenLinks.map((link, index) => (
         <LinkCard key={index} link={link} />
       ))}

@@ -7,10 +7,12 @@ from sotto.assistant.language import quantities
 from sotto.assistant.language.days import extract_dates
 from sotto.assistant.language.spelling import SpellingCorrector
 from sotto.assistant.language.terms import (
+    ASPECT_TERMS,
     INCIDENTAL_TERMS,
     MINOR_TERM_WEIGHT,
     extract_terms,
     is_minor_term,
+    select_key_terms,
 )
 from sotto.assistant.language.words import split_words
 
@@ -20,7 +22,8 @@ INTERROGATIVE_PATTERN = re.compile(
     r"|should|any\w*)\b"
 )
 SETTING_PREPOSITION = "(?:in|inside|into|at|near|by|to|from|for|on)(?: the)?"
-BACKGROUND_TERM_WEIGHT = 0.2
+LOST_OBJECT_PATTERN = re.compile(r"\b(?:lost|misplaced|dropped|left) (?:my|our|his|her|an?) (.*)")
+BACKGROUND_TERM_WEIGHT = 0.15
 
 
 @dataclass(frozen=True)
@@ -29,6 +32,8 @@ class Question:
     """In the museum's time zone."""
     words: list[str]
     terms: frozenset[str]
+    verbatim_terms: frozenset[str]
+    """Also has the dates and quantities, which can be part of a title."""
     background_terms: frozenset[str]
     """Terms that an answer need not address, such as Leeds in "We're from Leeds, is it free?"."""
     setting_terms: frozenset[str]
@@ -71,12 +76,20 @@ class QuestionParser:
             now=now,
             words=split_words(message),
             terms=terms,
-            background_terms=INCIDENTAL_TERMS | _find_statement_terms(clauses),
+            verbatim_terms=extract_terms(" ".join(clauses)),
+            background_terms=_find_statement_terms(clauses) | _find_incidental_terms(text, terms),
             setting_terms=extract_terms(" ".join(self._setting_pattern.findall(text))),
             dates=sorted(dates),
             level=level,
             duration_min=duration_min,
         )
+
+
+def _find_incidental_terms(text: str, terms: frozenset[str]) -> frozenset[str]:
+    """Return the terms that qualify the subject. Without another key term, they are the subject."""
+    if select_key_terms(terms) <= INCIDENTAL_TERMS | ASPECT_TERMS:
+        return frozenset()
+    return INCIDENTAL_TERMS | extract_terms(" ".join(LOST_OBJECT_PATTERN.findall(text)))
 
 
 def _find_statement_terms(clauses: list[str]) -> frozenset[str]:

@@ -1,11 +1,13 @@
 """Artworks and artists. Works that share a title or a surname share one topic."""
 
 from collections import defaultdict
+from dataclasses import replace
 from functools import partial
+
+from rapidfuzz import fuzz
 
 from sotto.assistant.knowledge_service import Answer, build_answer
 from sotto.assistant.language.question import Question
-from sotto.assistant.language.terms import extract_terms
 from sotto.assistant.language.words import split_words
 from sotto.assistant.schemas import LinkedScreen
 from sotto.assistant.topic_index import Topic
@@ -19,32 +21,33 @@ from sotto.assistant.topics.formatting import (
 from sotto.sync.schemas import Artwork, MapPin
 
 MAX_LISTED_WORK_COUNT = 4
-ARTWORK_CONTEXT = (
-    "artwork artist who where when year medium about whatson hang print poster collection"
-)
-ART_CUE_WORDS = {"by", "who", "about", "work", "works"}
+ARTWORK_CONTEXT = "artwork artist who where when year medium about whatson hang print poster collection story history today"
+ART_CUE_WORDS = {
+    *("by", "who", "about", "artist", "art", "artwork", "artworks", "work", "works"),
+    *("painted", "painting", "paintings", "picture", "pictures", "sculpture"),
+}
+MIN_NAME_SIMILARITY = 90
 
 
 def list_artwork_topics(content: VisibleContent) -> list[Topic]:
-    works_by_title: dict[str, list[Artwork]] = defaultdict(list)
     works_by_name: dict[str, list[Artwork]] = defaultdict(list)
     for artwork in sorted(content.artworks, key=lambda work: _find_pin(content, work) is None):
-        works_by_title[artwork.title.casefold()].append(artwork)
-        for name in {artwork.artist.casefold(), *artwork.artist.casefold().split()[-1:]} - {""}:
+        names = (artwork.title, artwork.artist, *artwork.artist.split()[-1:])
+        for name in dict.fromkeys(name.casefold() for name in names if name):
             works_by_name[name].append(artwork)
-    return [
-        *(_build_topic(content, title, works) for title, works in works_by_title.items()),
-        *(_build_topic(content, name, works) for name, works in works_by_name.items()),
-    ]
+    return [_build_topic(content, name, works) for name, works in works_by_name.items()]
 
 
 def _build_topic(content: VisibleContent, name: str, works: list[Artwork]) -> Topic:
     details = dict.fromkeys(
         text for work in works for text in (work.artist, work.year, work.medium)
     )
-    return Topic(
-        [name], " ".join([ARTWORK_CONTEXT, *details]), partial(_answer_works, content, name, works)
+    topic = Topic(
+        [name], " ".join([ARTWORK_CONTEXT, *details]), partial(_answer_works, content, works)
     )
+    if _find_pin(content, works[0]):
+        return topic
+    return replace(topic, is_eligible=partial(_is_named_explicitly, name, works))
 
 
 def _find_pin(content: VisibleContent, artwork: Artwork) -> MapPin | None:
@@ -54,12 +57,18 @@ def _find_pin(content: VisibleContent, artwork: Artwork) -> MapPin | None:
     return content.pins_by_id.get(artwork.pin_id or (exhibition.pin_id if exhibition else ""))
 
 
-def _is_about_art(question: Question, name: str) -> bool:
-    has_cue = question.terms & extract_terms("artwork artist") or ART_CUE_WORDS & {*question.words}
-    name_words = split_words(name)
-    is_bare_name = set(question.words) <= set(name_words)
-    is_distinctive_name = len(extract_terms(name)) > 2
-    return bool(has_cue) or is_bare_name or is_distinctive_name
+def _is_named_explicitly(name: str, works: list[Artwork], question: Question) -> bool:
+    """Tell whether the question spells out `name` and means it as a title or an artist.
+
+    A large collection has a title for almost anything, such as "Swimming Pool".
+    """
+    name_text, question_text = " ".join(split_words(name)), " ".join(question.words)
+    if fuzz.partial_ratio(name_text, question_text) < MIN_NAME_SIMILARITY:
+        return False
+    is_bare_name = question_text.removeprefix("where is ") == name_text
+    is_full_artist_name = " " in name and any(work.artist.casefold() == name for work in works)
+    has_art_cue = not ART_CUE_WORDS.isdisjoint(set(question.words) - set(name_text.split()))
+    return is_bare_name or is_full_artist_name or has_art_cue
 
 
 def _select_closest_works(works: list[Artwork], question: Question) -> list[Artwork]:
@@ -72,13 +81,7 @@ def _select_closest_works(works: list[Artwork], question: Question) -> list[Artw
     return [work for work, count in zip(works, word_counts, strict=True) if count == max_word_count]
 
 
-def _answer_works(
-    content: VisibleContent, name: str, works: list[Artwork], question: Question
-) -> Answer | None:
-    # A large collection has a title for almost anything, such as "Swimming Pool".
-    is_full_artist_name = " " in name and name == works[0].artist.casefold()
-    if not (_find_pin(content, works[0]) or is_full_artist_name or _is_about_art(question, name)):
-        return None
+def _answer_works(content: VisibleContent, works: list[Artwork], question: Question) -> Answer:
     works = _select_closest_works(works, question)
     if len(works) == 1:
         return _describe_work(content, works[0])

@@ -17,6 +17,7 @@ from sotto.assistant.topics.formatting import (
     format_list,
     join_sentences,
 )
+from sotto.assistant.topics.tours import answer_kids_tours
 from sotto.catalog.enums import ExhibitionKind
 from sotto.sync.schemas import Event, Exhibition
 
@@ -25,12 +26,13 @@ LISTING_CONTEXT = "whatson where when open start end finish until floor see abou
 PRICE_CONTEXT = "price ticket entry pay"
 # An event is of a kind if its title or description contains one of the kind's words.
 WORDS_BY_EVENT_KIND = {
-    "talk": ["talk"],
-    "music": ["music"],
-    "film": ["film"],
-    "workshop": ["workshop", "materials"],
-    "guided": ["guided", "guide", "tour"],
-    "child": ["child"],
+    "talk": "talk",
+    "music": "music",
+    "film": "film",
+    "workshop": "workshop, materials",
+    "guided": "guided, guide, tour",
+    "story": "story",
+    "child": "child",
 }
 
 
@@ -40,19 +42,26 @@ def list_listing_topics(content: VisibleContent) -> list[Topic]:
         events_by_title[event.title].append(event)
     return [
         Topic(
-            ["whatson", "whatson floor", "happening"],
-            "current museum",
+            ["whatson", "whatson floor", "happening", "anything special"],
+            "current museum anything special interesting good fun",
             partial(_answer_programme, content),
         ),
         Topic(
             ["exhibition", "permanent", "temporary", "upcoming", "upcoming exhibition"],
-            "whatson current new next when open start artwork collection",
+            "whatson current new next when open start collection",
             partial(_answer_exhibition_list, content),
         ),
         Topic(
             [
-                *("event", "upcoming event", "child event", "child whatson", "guided tour"),
-                *(kind for kind in WORDS_BY_EVENT_KIND if kind != "child"),
+                *(
+                    "event",
+                    "upcoming event",
+                    "child event",
+                    "story event",
+                    "child whatson",
+                    "guided tour",
+                ),
+                *(kind for kind in WORDS_BY_EVENT_KIND if kind not in ("child", "story")),
             ],
             f"{LISTING_CONTEXT} price live next artwork",
             partial(_answer_event_list, content),
@@ -140,7 +149,7 @@ def _answer_programme(content: VisibleContent, question: Question) -> Answer:
 
 def _answer_exhibition_list(content: VisibleContent, question: Question) -> Answer:
     heading, exhibitions = "Exhibitions", _select_exhibitions(content, question)
-    if question.terms & extract_terms("upcoming next soon"):
+    if question.terms & extract_terms("upcoming, next, soon, coming"):
         heading = "Coming soon"
         exhibitions = [item for item in content.exhibitions if item.start_date > content.today]
     for word, kind in (
@@ -157,13 +166,20 @@ def _answer_exhibition_list(content: VisibleContent, question: Question) -> Answ
 
 def _answer_event_list(content: VisibleContent, question: Question) -> Answer:
     events = _select_events(content, question, question.dates)
-    for kind, words in WORDS_BY_EVENT_KIND.items():
+    for kind in WORDS_BY_EVENT_KIND:
         if contains_terms(question.terms, kind):
-            kind_terms = extract_terms(" ".join(words))
-            events = [event for event in events if kind_terms & extract_terms(_join_texts(event))]
-    return build_answer(
-        _format_events(content, events), *_build_list_links(LinkedScreen.EVENT, events)
-    )
+            events = [event for event in events if kind in _list_kinds(event)]
+    paragraphs = [_format_events(content, events)]
+    links = _build_list_links(LinkedScreen.EVENT, events)
+    if contains_terms(question.terms, "child") and (tours := answer_kids_tours(content, question)):
+        paragraphs.append(tours.text)
+        links += tours.links
+    return build_answer("\n\n".join(paragraphs), *links)
+
+
+def _list_kinds(event: Event) -> list[str]:
+    terms = extract_terms(_join_texts(event))
+    return [kind for kind, words in WORDS_BY_EVENT_KIND.items() if terms & extract_terms(words)]
 
 
 def _join_texts(event: Event) -> str:
@@ -187,7 +203,7 @@ def _build_exhibition_topic(content: VisibleContent, exhibition: Exhibition) -> 
     )
     return Topic(
         [exhibition.title, f"{exhibition.title} exhibition"],
-        f"{LISTING_CONTEXT} duration artwork temporary {price_context} {excerpt}",
+        f"{LISTING_CONTEXT} duration artwork temporary {price_context} {exhibition.summary}",
         lambda _: answer,
     )
 
@@ -214,7 +230,7 @@ def _build_event_topic(content: VisibleContent, occurrences: list[Event]) -> Top
         )
 
     return Topic(
-        [title, f"{title} event", f"{title} workshop"],
+        [title, f"{title} event", *(f"{title} {kind}" for kind in _list_kinds(occurrences[0]))],
         f"{LISTING_CONTEXT} duration book {price_context} {_join_texts(occurrences[0])}",
         answer_question,
     )

@@ -17,7 +17,11 @@ PHRASINGS_BY_OUTLET_TYPE = {
     OutletType.RESTAURANT: ["restaurant", "dinner", "book a table"],
     OutletType.SHOP: ["shop", "souvenir", "gift", "buy postcard", "buy prints", "buy poster"],
 }
-LOCATION_CONTEXT = "where find near floor wing map"
+PHRASINGS_BY_FACILITY_TYPE = {
+    FacilityType.TOILET: ["toilet", "where toilet", "ladies"],
+    FacilityType.LIFT: ["lift", "where lift"],
+}
+LOCATION_CONTEXT = "where find near floor wing map museum get go"
 OUTLET_CONTEXT = f"{LOCATION_CONTEXT} open late when buy serve"
 
 
@@ -29,7 +33,11 @@ def list_location_topics(content: VisibleContent) -> list[Topic]:
         *_list_dining_topics(content),
         *(_build_outlet_topic(content, outlet) for outlet in content.outlets),
         *(
-            Topic([kind], LOCATION_CONTEXT, partial(_answer_facility, content, kind))
+            Topic(
+                PHRASINGS_BY_FACILITY_TYPE[kind],
+                LOCATION_CONTEXT,
+                partial(_answer_facility, content, kind),
+            )
             for kind in FacilityType
         ),
         *(_build_room_topic(content, pin) for pin in _list_room_pins(content)),
@@ -55,6 +63,10 @@ def _list_dining_topics(content: VisibleContent) -> list[Topic]:
     phrasings = [
         "food",
         "where food",
+        "somewhere to eat",
+        "anywhere to eat",
+        "place to eat",
+        "get food",
         "lunch",
         "where lunch",
         "drink",

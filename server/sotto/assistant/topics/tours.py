@@ -26,7 +26,7 @@ def list_tour_topics(content: VisibleContent) -> list[Topic]:
         Topic(
             ["child", "child tour", "anything for child", "child friendly", "child quiz"],
             f"{TOUR_CONTEXT} whatson entertain amuse occupied game hunt short age exhibition",
-            partial(_answer_kids_tours, content),
+            partial(answer_kids_tours, content),
         ),
         Topic(
             ["short", "short tour", "short visit"],
@@ -56,7 +56,7 @@ def _answer_all_tours(content: VisibleContent, question: Question) -> Answer:
     return _build_suggestions(content, "These audio tours are in the app", tours)
 
 
-def _answer_kids_tours(content: VisibleContent, question: Question) -> Answer | None:
+def answer_kids_tours(content: VisibleContent, question: Question) -> Answer | None:
     tours = [tour for tour in content.tours if tour.audience == Audience.CHILD]
     return (
         _build_suggestions(content, "These tours are made for children", tours) if tours else None
