@@ -1,18 +1,17 @@
 import { brandColors } from './colors';
 
 const { white, gold, onGold, burgundy } = brandColors;
-const onDarkFill = { glyph: white, selectedOutline: gold };
 
 /** Pins lie on the floor image, which is the same in both schemes. */
 export const pinColors = {
-  exhibition: { ...onDarkFill, fill: burgundy },
-  outlet: { ...onDarkFill, fill: '#2f6b4f' },
-  venue: { ...onDarkFill, fill: '#5b4a8a' },
-  toilet: { ...onDarkFill, fill: '#2b5c8a' },
-  lift: { ...onDarkFill, fill: '#44403c' },
-  highlight: { fill: gold, glyph: onGold, selectedOutline: onGold },
+  exhibition: { glyph: white, fill: burgundy },
+  outlet: { glyph: white, fill: '#2f6b4f' },
+  venue: { glyph: white, fill: '#5b4a8a' },
+  toilet: { glyph: white, fill: '#2b5c8a' },
+  lift: { glyph: white, fill: '#44403c' },
+  highlight: { glyph: onGold, fill: gold },
 };
 
-export type PinColors = { fill: string; glyph: string; selectedOutline: string };
+export type PinColors = { fill: string; glyph: string };
 
 export const pinShadow = '0px 2px 6px rgba(0, 0, 0, 0.55)';

@@ -13,10 +13,11 @@ export function describeDay(date: string, today: string): string {
   return formatNearDate(date, today, 'EEEE d MMMM');
 }
 
-/** Returns "16 Jan" or "16 Jan – 20 Jan". */
+/** Returns "16 Jan" or "16 Jan – 20 Jan". A range that ends in another year shows both years. */
 export function describeRange({ startDate, endDate }: ClosedDateRange, today: string): string {
-  const start = formatNearDate(startDate, today, 'd MMM');
-  const end = formatNearDate(endDate, today, 'd MMM');
+  const pattern = isSameYear(endDate, today) ? 'd MMM' : 'd MMM yyyy';
+  const start = formatDate(startDate, pattern);
+  const end = formatDate(endDate, pattern);
   return startDate === endDate ? start : listingStrings.span(start, end);
 }
 
@@ -75,6 +76,9 @@ function isSingleDayEvent(event: MuseumEvent, museum: Museum): boolean {
 
 /** Adds the year to `pattern` unless it is the current one. */
 function formatNearDate(date: string, today: string, pattern: string): string {
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return formatDate(date, isCurrentYear ? pattern : `${pattern} yyyy`);
+  return formatDate(date, isSameYear(date, today) ? pattern : `${pattern} yyyy`);
+}
+
+function isSameYear(left: string, right: string): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
 }

@@ -5,7 +5,6 @@ import { brandColors } from '@/theme/colors';
 import { sizes } from '@/theme/metrics';
 import { pinShadow } from '@/theme/pin-colors';
 
-import { getFeatureSymbol } from './feature-appearance';
 import { FeatureSymbol } from './feature-symbol';
 
 const DISC_SIZES = { facility: 26, regular: 32, selected: sizes.touchTarget };
@@ -14,9 +13,7 @@ const TIP_SIZE = 6;
 /** Its frame keeps one size, as a native marker requires. Its tip is at the bottom edge. */
 export function PinMarker({ feature, isSelected }: { feature: MapFeature; isSelected: boolean }) {
   const restingSize = isFacility(feature) ? DISC_SIZES.facility : DISC_SIZES.regular;
-  const outlineColor = isSelected
-    ? getFeatureSymbol(feature).colors.selectedOutline
-    : brandColors.white;
+  const outlineColor = isSelected ? brandColors.onGold : brandColors.white;
   return (
     <View collapsable={false} style={styles.frame}>
       <FeatureSymbol
