@@ -116,8 +116,13 @@ def show_deletion(request: Request, session: SessionDependency) -> Response:
         user = authenticate_token(session, request.session.get(TOKEN_KEY, "")).user
     except UnauthenticatedError:
         user = None
-        request.session[RETURN_URL_KEY] = f"{BASE_URL}/delete"
     return DeletionForm().render_page(request, "delete", user=user, museum=get_museum(session))
+
+
+@router.get("/delete/sign-in")
+async def sign_in_for_deletion(request: Request) -> Response:
+    request.session[RETURN_URL_KEY] = f"{BASE_URL}/delete"
+    return redirect_to(SIGN_IN_URL)
 
 
 @router.post("/delete")

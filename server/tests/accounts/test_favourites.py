@@ -27,6 +27,12 @@ def test_favourites_are_listed_newest_first(save, ana):
     ]
 
 
+def test_favourites_belong_to_one_user(ana, ben, artwork):
+    ana.change_favourite(artwork)
+
+    assert ben.list_favourite_ids() == []
+
+
 def test_repeated_request_saves_once(ana, artwork):
     ana.change_favourite(artwork)
     ana.change_favourite(artwork)

@@ -171,8 +171,13 @@ def test_overview_shows_an_expired_membership(browser, save, ana):
     assert all(text in html for text in ["Patron", "P-1", "Expired", "31 May 2020"])
 
 
-def test_deletion_page_is_public_and_sign_in_returns_to_it(browser, ana):
+def test_deletion_page_is_public(browser):
     assert "Sign in to continue" in browser.get("/delete").text
+
+
+def test_sign_in_from_the_deletion_page_returns_to_it(browser, ana):
+    browser.get("/delete/sign-in")
+
     assert browser.sign_in().url.path == "/account/delete"
 
 

@@ -39,7 +39,7 @@ You can delete your Sotto account with {{ museum.name }} here, or in the app.
   </div>
 </form>
 {% else %}
-<a class="button primary" href="/account/sign-in">Sign in to continue</a>
+<a class="button primary" href="/account/delete/sign-in">Sign in to continue</a>
 {% endif %}
 {% endblock %}
 {% block footer %}{% include "website/museum_links.html" %}{% endblock %}
