@@ -55,6 +55,14 @@ async function expireSession(phone: Phone) {
   await expect(phone.findControl('Email me a code')).toBeVisible();
 }
 
+async function removeFavouriteOffline(phone: Phone) {
+  await replaceFavourites(phone, FAVOURITE_IDS);
+  await openSignedIn(phone, 'visitor', '/favourites');
+  await expect(phone.findControl(/^Remove Regatta/)).toBeVisible();
+  await phone.simulate({ isOffline: true });
+  await phone.press(/^Remove Seven Bells/);
+}
+
 defineScene('you-guest', async (phone) => {
   await phone.openApp('/you');
   await expect(phone.findControl('Sign in or create an account')).toBeVisible();
@@ -191,14 +199,12 @@ defineScene('favourites', async (phone) => {
   await expect(phone.findControl(/^Remove Regatta/)).toBeVisible();
 });
 
-defineScene('favourites-pending-with-undo', async (phone) => {
-  await replaceFavourites(phone, FAVOURITE_IDS);
-  await openSignedIn(phone, 'visitor', '/favourites');
-  await expect(phone.findControl(/^Remove Regatta/)).toBeVisible();
-  await phone.simulate({ isOffline: true });
-  await phone.press(/^Remove Seven Bells/);
+defineScene('favourites-undo', removeFavouriteOffline);
+
+defineScene('favourites-pending', async (phone) => {
+  await removeFavouriteOffline(phone);
   await phone.press('Undo');
-  await phone.press(/^Remove Lantern Night/);
+  await expect(phone.findText('Pending')).toBeVisible();
 });
 
 defineScene('favourites-empty', async (phone) => {

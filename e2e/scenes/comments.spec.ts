@@ -23,7 +23,11 @@ async function interceptComments(
 
 async function scrollToComments(phone: Phone, expectedContent: Locator) {
   await expect(expectedContent).toBeVisible();
-  await phone.findControl('Comments', 'heading').evaluate((heading) => heading.scrollIntoView());
+  await phone.findControl('Comments', 'heading').evaluate((heading) => {
+    heading.scrollIntoView();
+    // The scene is captured at several sizes.
+    addEventListener('resize', () => heading.scrollIntoView());
+  });
 }
 
 async function postComment(phone: Phone, body: string) {

@@ -9,7 +9,7 @@ export const signInStrings = {
   },
   expired: {
     title: 'Please sign in again',
-    message: 'You were signed out. Anything waiting to be sent is safe on this phone.',
+    message: 'Your sign-in has expired. Anything waiting to be sent is safe on this phone.',
   },
   reasons: {
     favourite: { title: 'Keep this work', message: 'Sign in and we’ll add it to your favourites.' },
@@ -71,7 +71,7 @@ export const profileStrings = {
   deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteMessage:
-    'This removes your favourites, search history and membership link for good. Your comments stay, without your name.',
+    'This removes your favourites, search history and membership link for good. Any comments you leave behind lose your name.',
   deleteComments: 'Delete my comments too',
   confirmDelete: 'Delete for good',
   deleted: 'Account deleted',

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
 import {
   type SentCode,
   useRequestCodeMutation,
@@ -13,7 +14,7 @@ import { useToast } from '@/hooks/use-toast';
 import { signInStrings } from '@/i18n/account';
 import { describeError } from '@/lib/account/describe-error';
 import { CODE_DIGIT_COUNT, codeFormSchema } from '@/lib/account/form-schemas';
-import { spacing } from '@/theme/metrics';
+import { sizes, spacing } from '@/theme/metrics';
 import { textVariants } from '@/theme/typography';
 
 import { FormField } from './form-field';
@@ -73,19 +74,27 @@ export function CodeForm({ sentCode, onCodeSent, onSignedIn, onChangeEmail }: Pr
         style={styles.code}
       />
       <Button label={signInStrings.signIn} isBusy={signIn.isPending} onPress={() => submit()} />
-      <Button
-        label={resendWaitSec > 0 ? signInStrings.resendIn(resendWaitSec) : signInStrings.resend}
-        variant="plain"
-        disabled={resendWaitSec > 0}
-        isBusy={requestCode.isPending}
-        onPress={resendCode}
-      />
+      {resendWaitSec > 0 ? (
+        <View style={styles.countdown}>
+          <Text tone="secondaryText" isCentered>
+            {signInStrings.resendIn(resendWaitSec)}
+          </Text>
+        </View>
+      ) : (
+        <Button
+          label={signInStrings.resend}
+          variant="plain"
+          isBusy={requestCode.isPending}
+          onPress={resendCode}
+        />
+      )}
       <Button label={signInStrings.changeEmail} variant="plain" onPress={onChangeEmail} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   code: {
     fontFamily: textVariants.heading.fontFamily,
     fontSize: textVariants.heading.fontSize,

@@ -11,6 +11,7 @@ import { signInStrings } from '@/i18n/account';
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
 import { FormHeading } from './form-heading';
+import { MuseumBanner } from './museum-banner';
 import { NameForm } from './name-form';
 import { NewPasswordForm } from './new-password-form';
 import { PasswordForm } from './password-form';
@@ -50,6 +51,7 @@ function SignInSteps() {
       const { email, isPasswordReset } = step;
       return (
         <>
+          <MuseumBanner />
           {isPasswordReset ? (
             <FormHeading icon="key" {...signInStrings.resetPassword} />
           ) : (

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -79,7 +79,8 @@ export function MemberCard({ displayName, membership }: Props) {
 
 function describeExpiry(expiresOn: string | null, isExpired: boolean): string {
   if (expiresOn === null) return membershipStrings.noExpiry;
-  const date = formatDate(expiresOn, 'd MMM yyyy');
+  // No-break spaces, so that a narrow card moves the whole date to the next line.
+  const date = formatDate(expiresOn, 'd\u00a0MMM\u00a0yyyy');
   return isExpired ? membershipStrings.expiredOn(date) : membershipStrings.validUntil(date);
 }
 
