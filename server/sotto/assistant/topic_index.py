@@ -4,7 +4,6 @@ A BM25 score only ranks: "swimming pool hours" still ranks the opening hours fir
 weighted share of the question's terms that a topic contains, tells whether the topic answers it.
 """
 
-import math
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
@@ -120,7 +119,7 @@ def _compare_topic(topic: Topic, question: Question) -> Match:
     phrasing_terms = frozenset().union(*phrasings)
     all_terms = phrasing_terms | extract_terms(topic.context)
     covered_weight = sum_term_weights(question.terms & all_terms)
-    uncovered_weight = math.fsum(map(question.get_uncovered_weight, question.terms - all_terms))
+    uncovered_weight = question.sum_uncovered_weights(question.terms - all_terms)
     similarities = (
         sum_term_weights(terms & question.terms) / sum_term_weights(terms | question.terms)
         for terms in phrasings

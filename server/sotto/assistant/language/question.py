@@ -11,7 +11,6 @@ from sotto.assistant.language.terms import (
     INCIDENTAL_TERMS,
     MINOR_TERM_WEIGHT,
     extract_terms,
-    is_minor_term,
     select_key_terms,
 )
 from sotto.assistant.language.words import split_words
@@ -23,7 +22,10 @@ INTERROGATIVE_PATTERN = re.compile(
 )
 SETTING_PREPOSITION = "(?:in|inside|into|at|near|by|to|from|for|on)(?: the)?"
 LOST_OBJECT_PATTERN = re.compile(r"\b(?:lost|misplaced|dropped|left) (?:my|our|his|her|an?) (.*)")
-BACKGROUND_TERM_WEIGHT = 0.15
+BACKGROUND_TERM_WEIGHT = 0.12
+# A question is not declined for being wordy.
+MAX_UNCOVERED_MINOR_WEIGHT = 0.13
+PRONOUN_PATTERN = re.compile(r"\b(?:it|that|one|them)\b")
 
 
 @dataclass(frozen=True)
@@ -42,11 +44,14 @@ class Question:
     level: int | None
     duration_min: int | None
 
-    def get_uncovered_weight(self, term: str) -> float:
-        """Return how much `term` counts against a topic that lacks it."""
-        if is_minor_term(term) or term in self.setting_terms:
-            return MINOR_TERM_WEIGHT
-        return BACKGROUND_TERM_WEIGHT if term in self.background_terms else 1
+    def sum_uncovered_weights(self, terms: frozenset[str]) -> float:
+        """Return how much `terms` count against a topic that lacks them."""
+        key_terms = select_key_terms(terms) - self.setting_terms
+        return (
+            len(key_terms - self.background_terms)
+            + BACKGROUND_TERM_WEIGHT * len(key_terms & self.background_terms)
+            + min(MINOR_TERM_WEIGHT * len(terms - key_terms), MAX_UNCOVERED_MINOR_WEIGHT)
+        )
 
 
 class QuestionParser:
@@ -95,7 +100,14 @@ def _find_incidental_terms(text: str, terms: frozenset[str]) -> frozenset[str]:
 def _find_statement_terms(clauses: list[str]) -> frozenset[str]:
     """Return the terms that occur only in a statement beside an interrogative clause."""
     interrogative_clauses = list(filter(INTERROGATIVE_PATTERN.match, clauses))
-    if not interrogative_clauses:
+    interrogative_text = " ".join(interrogative_clauses)
+    interrogative_terms = extract_terms(interrogative_text)
+    # In "I want to hire a room, how much is it?" the statement holds the subject.
+    refers_to_statement = (
+        PRONOUN_PATTERN.search(interrogative_text)
+        and select_key_terms(interrogative_terms) <= ASPECT_TERMS
+    )
+    if not interrogative_clauses or refers_to_statement:
         return frozenset()
     statement_terms = extract_terms(" ".join(c for c in clauses if c not in interrogative_clauses))
-    return statement_terms - extract_terms(" ".join(interrogative_clauses))
+    return statement_terms - interrogative_terms

@@ -21,7 +21,10 @@ from sotto.assistant.topics.formatting import (
 from sotto.sync.schemas import Artwork, MapPin
 
 MAX_LISTED_WORK_COUNT = 4
-ARTWORK_CONTEXT = "artwork artist who where when year medium about whatson hang print poster collection story history today"
+ARTWORK_CONTEXT = (
+    "artwork artist who where when year medium about whatson hang print poster collection "
+    "story history today"
+)
 ART_CUE_WORDS = {
     *("by", "who", "about", "artist", "art", "artwork", "artworks", "work", "works"),
     *("painted", "painting", "paintings", "picture", "pictures", "sculpture"),

@@ -15,7 +15,15 @@ from sotto.sync.schemas import MapPin, Outlet
 PHRASINGS_BY_OUTLET_TYPE = {
     OutletType.CAFE: ["cafe", "coffee", "cake", "sandwich"],
     OutletType.RESTAURANT: ["restaurant", "dinner", "book a table"],
-    OutletType.SHOP: ["shop", "souvenir", "gift", "buy postcard", "buy prints", "buy poster"],
+    OutletType.SHOP: [
+        "shop",
+        "souvenir",
+        "gift",
+        "buy postcard",
+        "buy prints",
+        "get a print",
+        "buy poster",
+    ],
 }
 PHRASINGS_BY_FACILITY_TYPE = {
     FacilityType.TOILET: ["toilet", "where toilet", "ladies"],

@@ -30,7 +30,7 @@ def list_tour_topics(content: VisibleContent) -> list[Topic]:
         ),
         Topic(
             ["short", "short tour", "short visit"],
-            f"{TOUR_CONTEXT} highlights whatson lunch break kill",
+            f"{TOUR_CONTEXT} highlights whatson lunch break kill open",
             partial(_answer_short_tours, content),
         ),
         *(_build_tour_topic(content, tour) for tour in content.tours),
