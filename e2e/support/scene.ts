@@ -3,41 +3,57 @@ import { expect, type Page } from '@playwright/test';
 
 import { DEFAULT_PREFERENCES } from '@/lib/preferences/preferences';
 
+import { doubleTextSize, listClippedTexts } from './large-text';
 import { type Phone, test } from './phone';
 
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const PHONE_SIZES = [
   { width: 390, height: 844 },
   { width: 320, height: 640 },
-];
+] as const;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const ANIMATION_ALLOWANCE_MS = 600;
 
 /**
- * Declares one state of one screen. The "accessibility" project scans it with axe, and the
- * "screenshots" project saves it to output/screenshots, in both schemes and at both sizes.
+ * Declares one state of one screen. The "accessibility" project scans it with axe and checks it
+ * with 200% text. The "screenshots" project saves it to output/screenshots in every variant.
  */
 export function defineScene(name: string, openScene: (phone: Phone) => Promise<void>): void {
   test(name, async ({ phone, page }, testInfo) => {
     await imitatePhone(page);
     await openScene(phone);
+    if (testInfo.project.name === 'accessibility') await checkAccessibility(page);
+    else await saveScreenshots(page, name);
+  });
+}
+
+async function checkAccessibility(page: Page): Promise<void> {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(ANIMATION_ALLOWANCE_MS);
+    await expectNoAccessibilityViolations(page);
+  }
+  await doubleTextSize(page);
+  await expect.poll(() => listClippedTexts(page)).toEqual([]);
+}
+
+async function saveScreenshots(page: Page, name: string): Promise<void> {
+  async function saveVariant(variant: string): Promise<void> {
+    await page.waitForTimeout(ANIMATION_ALLOWANCE_MS);
+    await page.screenshot({ path: `output/screenshots/${variant}/${name}.png` });
+  }
+
+  for (const size of PHONE_SIZES) {
+    await page.setViewportSize(size);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      if (testInfo.project.name === 'accessibility') {
-        await page.waitForTimeout(ANIMATION_ALLOWANCE_MS);
-        await expectNoAccessibilityViolations(page);
-        continue;
-      }
-      for (const size of PHONE_SIZES) {
-        await page.setViewportSize(size);
-        await page.waitForTimeout(ANIMATION_ALLOWANCE_MS);
-        await page.screenshot({
-          path: `output/screenshots/${colorScheme}-${size.width}/${name}.png`,
-        });
-      }
+      await saveVariant(`${colorScheme}-${size.width}`);
     }
-  });
+  }
+  await page.setViewportSize(PHONE_SIZES[0]);
+  await doubleTextSize(page);
+  await saveVariant('large-text');
 }
 
 export async function expectNoAccessibilityViolations(page: Page): Promise<void> {

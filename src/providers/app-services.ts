@@ -3,7 +3,7 @@ import type { Unsubscribe } from '@/device/subscription';
 
 import { loadAccountServices, startAccountServices } from './account-services';
 import { loadAssistantServices } from './assistant-services';
-import { loadCollectionServices, startCollectionServices } from './collection-services';
+import { loadCollectionServices } from './collection-services';
 import { loadCoreServices, startCoreServices } from './core-services';
 import { loadDownloadServices, startDownloadServices } from './download-services';
 import { loadPlaybackServices, startPlaybackServices } from './playback-services';
@@ -31,7 +31,6 @@ export function startAppServices(services: AppServices): Unsubscribe {
     ...startCoreServices(services),
     ...startPlaybackServices(services),
     ...startDownloadServices(services),
-    ...startCollectionServices(services),
     ...startAccountServices(services),
   ];
   return () => unsubscribes.forEach((unsubscribe) => unsubscribe());

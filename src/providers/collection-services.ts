@@ -1,4 +1,3 @@
-import type { Unsubscribe } from '@/device/subscription';
 import { CatalogSearch } from '@/lib/search/catalog-search';
 import { loadSearchHistoryStore } from '@/store/search-history-store';
 import { loadUnlocksStore } from '@/store/unlocks-store';
@@ -13,10 +12,4 @@ export async function loadCollectionServices({ device }: CoreServices) {
     loadSearchHistoryStore(device),
   ]);
   return { unlocksStore, searchHistoryStore, catalogSearch: new CatalogSearch() };
-}
-
-export function startCollectionServices(
-  _services: CoreServices & CollectionServices,
-): Unsubscribe[] {
-  return [];
 }

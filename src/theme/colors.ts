@@ -10,7 +10,9 @@ export const brandColors = {
   black: '#000000',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   /** From clear to the dark background, behind text that lies on a picture. */
-  pictureScrim: ['rgba(12, 10, 9, 0)', 'rgba(12, 10, 9, 0.72)', 'rgba(12, 10, 9, 0.94)'],
+  pictureScrim: ['rgba(12, 10, 9, 0)', 'rgba(12, 10, 9, 0.78)', 'rgba(12, 10, 9, 0.94)'],
+  /** In place of a hero picture that staff have not added. */
+  heroGradient: ['#8a5a1e', '#3a2614', '#16120f'],
   confetti: ['#e1a566', '#ecc98a', '#e5675b', '#5bb8a6', '#7c9ce8'],
 } as const;
 

@@ -25,6 +25,7 @@ import { goBack } from './go-back';
 import { useScreenContentStyle } from './screen';
 
 const PICTURE_HEIGHT = 200;
+const GRADIENT_HEIGHT = 72;
 const BAR_FADE_RANGE = [40, 140];
 
 type Props = {
@@ -68,10 +69,29 @@ export function HeroScreen({ image, caption, leading, actions, children }: Props
         scrollEventThrottle={16}
         refreshControl={useCatalogRefreshControl()}
       >
-        <View style={[styles.hero, { paddingTop: top + PICTURE_HEIGHT }]}>
-          <ColorSchemeContext value="dark">
-            <CatalogImage image={image} size="full" isDecorative style={StyleSheet.absoluteFill} />
-          </ColorSchemeContext>
+        <View
+          style={[
+            styles.hero,
+            { paddingTop: top + (image.imageUrl ? PICTURE_HEIGHT : GRADIENT_HEIGHT) },
+          ]}
+        >
+          {image.imageUrl ? (
+            <ColorSchemeContext value="dark">
+              <CatalogImage
+                image={image}
+                size="full"
+                isDecorative
+                style={StyleSheet.absoluteFill}
+              />
+            </ColorSchemeContext>
+          ) : (
+            <LinearGradient
+              colors={brandColors.heroGradient}
+              start={{ x: 1, y: 0 }}
+              end={{ x: 0, y: 1 }}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
           <StatusBarScrim height={top + spacing.xxl} />
           <PictureCaption style={styles.caption}>{caption}</PictureCaption>
         </View>
