@@ -21,7 +21,8 @@ import { SuggestedQuestions } from './suggested-questions';
 import { Welcome } from './welcome';
 
 export function AssistantScreen() {
-  const hasMessages = useChat().messages.length > 0;
+  const { messages, isWaiting } = useChat();
+  const hasMessages = messages.length > 0;
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = useBottomInset();
@@ -35,7 +36,7 @@ export function AssistantScreen() {
         style={[styles.footer, { paddingBottom: isKeyboardVisible ? spacing.sm : bottomInset }]}
       >
         {!isOnline && <Notice icon="cloud-offline-outline" message={assistantStrings.offline} />}
-        {isOnline && hasMessages && !isKeyboardVisible && (
+        {isOnline && hasMessages && !isWaiting && !isKeyboardVisible && (
           <ChipRow role="group" label={assistantStrings.suggestionsLabel}>
             <SuggestedQuestions />
           </ChipRow>

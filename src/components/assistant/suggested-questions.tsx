@@ -6,16 +6,11 @@ import { assistantStrings } from '@/i18n/assistant';
 /** Chips for the parent to lay out. The question that was just asked is left out. */
 export function SuggestedQuestions() {
   const { chat } = useServices();
-  const { messages, isWaiting } = useChat();
+  const { messages } = useChat();
   const lastQuestion = messages.findLast(({ role }) => role === 'user')?.text;
   return assistantStrings.suggestions
     .filter((question) => question !== lastQuestion)
     .map((question) => (
-      <Chip
-        key={question}
-        label={question}
-        disabled={isWaiting}
-        onPress={() => void chat.sendQuestion(question)}
-      />
+      <Chip key={question} label={question} onPress={() => void chat.sendQuestion(question)} />
     ));
 }
