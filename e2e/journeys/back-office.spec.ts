@@ -102,7 +102,7 @@ test('a special day that staff add reaches the server', async ({ staffPage }) =>
   // Without a date the form is refused, so the sample's hours stay as they are.
   await addedDay.getByLabel('Occasion').fill('Regatta');
 
-  await pressButton(staffPage, 'Save changes', 'Enter the date.');
+  await pressButton(staffPage, 'Save', 'Enter the date.');
 
   await expect(addedDay.getByLabel('Occasion')).toHaveValue('Regatta');
 });

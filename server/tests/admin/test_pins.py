@@ -38,6 +38,16 @@ def test_position_off_the_plan_is_refused(open_form, x):
     assert open_form("/admin/outlets/new").submit(fields).status_code == 422
 
 
+def test_pin_of_a_draft_event_stays_off_the_map(open_form, fetch_catalog, list_pin_positions):
+    times = {"starts_at": "2040-06-01T10:00", "ends_at": "2040-06-01T11:00"}
+    position = {"location_pin-level": 1, "location_pin-x": 25, "location_pin-y": 50}
+
+    open_form("/admin/events/new").submit({"title": "Royal visit"} | times | position)
+
+    assert list_pin_positions() == [(0.25, 0.5)]
+    assert fetch_catalog()["mapPins"] == []
+
+
 def test_own_pin_is_moved_and_not_copied(save, open_form, list_pin_positions):
     artwork = build_artwork(pin=build_stop_pin())
     save(artwork)

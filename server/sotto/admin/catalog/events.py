@@ -26,7 +26,8 @@ class EventForm(RecordForm):
     price_note = define_text_field("Price note", is_nullable=True)
     image = MediaField("Picture", UploadKind.IMAGE)
     image_alt_text = define_alt_text_field()
-    location_pin = PinField(PinCategory.VENUE)
+    # A venue pin is always on the map, where it would reveal a draft and outlive the event.
+    location_pin = PinField(PinCategory.STOP)
 
     def validate_ends_at(self, field: Field) -> None:
         if field.data and self.starts_at.data and field.data <= self.starts_at.data:

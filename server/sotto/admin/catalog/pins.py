@@ -32,7 +32,7 @@ FACILITY_LABELS = {FacilityType.TOILET: "Toilets", FacilityType.LIFT: "Lift"}
 CATEGORY_LABELS = {
     PinCategory.EXHIBITION: "Exhibition",
     PinCategory.OUTLET: "Dine & Shop",
-    PinCategory.STOP: "Stop or artwork",
+    PinCategory.STOP: "Stop, artwork or event",
     PinCategory.VENUE: "Room or meeting point",
 }
 

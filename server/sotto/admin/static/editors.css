@@ -193,7 +193,7 @@ details.card[open] summary {
 }
 
 .hours-exception {
-  grid-template-columns: 148px 96px 96px minmax(0, 1fr) auto;
+  grid-template-columns: 148px 124px 124px minmax(0, 1fr) auto;
 }
 
 .hours-rows input {
@@ -224,4 +224,15 @@ details.card[open] summary {
   font-weight: 700;
   letter-spacing: 0.12em;
   text-align: center;
+}
+
+@media (width < 1300px) {
+  .hours-exception {
+    grid-template-columns: repeat(3, minmax(0, 1fr)) auto;
+    padding-bottom: 16px;
+  }
+
+  .hours-exception > :nth-child(4) {
+    grid-area: 2 / 1 / auto / span 3;
+  }
 }

@@ -167,6 +167,10 @@
 }
 
 @media (width < 700px) {
+  :root {
+    --sidebar-width: 0px;
+  }
+
   .sidebar {
     position: static;
     width: auto;
@@ -183,7 +187,6 @@
   }
 
   .workspace {
-    margin-left: 0;
     padding-inline: 16px;
   }
 }

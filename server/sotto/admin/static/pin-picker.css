@@ -1,14 +1,21 @@
-.floor-plan {
-  position: relative;
+.floor-ground {
+  padding: 32px 16px 16px;
   border-radius: var(--radius);
   background: var(--night);
+}
+
+/* It has exactly the image's size, because positions are fractions of the image. */
+.floor-plan {
+  position: relative;
+  width: fit-content;
+  margin-inline: auto;
   cursor: crosshair;
   user-select: none;
 }
 
 .floor-plan img {
   display: block;
-  width: 100%;
+  max-height: 600px;
 }
 
 .other-pins span,
@@ -17,11 +24,11 @@
 }
 
 .other-pins span {
-  width: 9px;
-  height: 9px;
+  width: 12px;
+  height: 12px;
   border: 1.5px solid #fff;
   border-radius: 50%;
-  background: var(--secondary-text);
+  background: var(--night);
   translate: -50% -50%;
 }
 

@@ -129,6 +129,24 @@
     grid-template-columns: minmax(0, 1fr);
   }
 
+  /* The sidebar follows the long form here, so its buttons stay in reach in a bar. */
+  .record-actions {
+    position: fixed;
+    inset: auto 0 0 var(--sidebar-width);
+    padding: 12px 24px;
+    border-top: 1px solid var(--border);
+    background: var(--card);
+  }
+
+  html:has(.record-actions) {
+    padding-bottom: 60px;
+    scroll-padding-bottom: 90px;
+  }
+
+  .record-table td:first-child {
+    width: 58%;
+  }
+
   .record-table .detail ~ .detail {
     display: none;
   }

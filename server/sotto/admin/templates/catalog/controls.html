@@ -73,10 +73,12 @@
   </div>
   <div class="stack pin-details">
     <div class="stack tight">
-      <div class="floor-plan">
-        <img alt="Floor plan" draggable="false">
-        <div class="other-pins" aria-hidden="true"></div>
-        <span class="pin-marker" hidden></span>
+      <div class="floor-ground">
+        <div class="floor-plan">
+          <img alt="Floor plan" draggable="false">
+          <div class="other-pins" aria-hidden="true"></div>
+          <span class="pin-marker" hidden></span>
+        </div>
       </div>
       <p class="hint">Click the plan to place the pin, or enter its position below. Dots mark the other pins.</p>
     </div>

@@ -38,7 +38,7 @@
       {{ render_field(entry.date) }}
       {{ render_field(entry.period.opens_at) }}
       {{ render_field(entry.period.closes_at) }}
-      {{ render_field(entry.note) }}
+      {{ render_field(entry.note, placeholder="Occasion") }}
       <button type="button" class="button quiet danger" aria-label="Remove this day" data-remove>{{ render_icon("trash") }}</button>
     </div>
     {% endfor %}
