@@ -49,6 +49,6 @@ test('a mail outage is explained and keeps the typed email', async ({ phone }) =
 
   await phone.press('Email me a code');
 
-  await expect(phone.findText(/We couldn’t/)).toBeVisible();
+  await expect(phone.findText(/We couldn’t send the email/)).toBeVisible();
   await expect(phone.findControl('Email', 'textbox')).toHaveValue(email);
 });

@@ -3,10 +3,9 @@ import { Platform } from 'react-native';
 
 import { SessionExpiryRedirect } from '@/components/account/session-expiry-redirect';
 import { CatalogGate } from '@/components/catalog/catalog-gate';
+import { FloatingLayer } from '@/components/navigation/floating-layer';
 import { ThemeRoot } from '@/components/navigation/theme-root';
 import { AtEarCover } from '@/components/player/at-ear-cover';
-import { MiniPlayer } from '@/components/player/mini-player';
-import { ToastHost } from '@/components/ui/toast-host';
 
 export { CrashScreen as ErrorBoundary } from '@/components/navigation/crash-screen';
 
@@ -31,8 +30,7 @@ export default function RootLayout() {
             options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
           />
         </Stack>
-        <MiniPlayer />
-        <ToastHost />
+        <FloatingLayer />
         <SessionExpiryRedirect />
         <AtEarCover />
       </CatalogGate>

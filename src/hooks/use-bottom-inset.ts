@@ -13,13 +13,17 @@ export function useFloatingBarOffset(): number {
   return Math.max(useSafeAreaInsets().bottom - spacing.sm, spacing.md);
 }
 
+/** The distance from the screen's bottom edge to the mini player, which lies above any tab bar. */
+export function useMiniPlayerOffset(): number {
+  return useFloatingBarOffset() + (use(IsTabScreenContext) ? sizes.tabBar + spacing.sm : 0);
+}
+
 /** The height that the home bar, the tab bar and the mini player cover on this screen. */
 export function useBottomInset(): number {
-  const tabBarHeight = use(IsTabScreenContext) ? sizes.tabBar + spacing.sm : 0;
   const hasMiniPlayer = useStore(
     useServices().playback.store,
     (state) => state.nowPlaying !== null,
   );
   const miniPlayerHeight = hasMiniPlayer ? sizes.miniPlayer + spacing.sm : 0;
-  return useFloatingBarOffset() + tabBarHeight + miniPlayerHeight;
+  return useMiniPlayerOffset() + miniPlayerHeight;
 }

@@ -109,6 +109,7 @@ export const accountErrorStrings = {
 };
 
 export const requestErrorStrings = {
+  mailUnavailable: 'We couldn’t send the email. Check the address and try again shortly.',
   unreachable: 'We couldn’t reach the museum. Check your connection, or try again in a moment.',
   unexpected: 'That didn’t work. Please try again.',
   rateLimited: (waitSec: number) => {

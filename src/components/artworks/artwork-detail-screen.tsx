@@ -31,7 +31,12 @@ export function ArtworkDetailScreen({ artwork }: { artwork: Artwork }) {
   return (
     <View style={styles.wall}>
       <Screen actions={<FavouriteButton artworkId={artwork.id} />}>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+        <ScrollView
+          // iOS scrolls a multiline input, such as the comment box, into view only with this.
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+        >
           <View style={styles.picture}>
             <ArtworkPicture artwork={artwork} />
           </View>

@@ -1,4 +1,4 @@
-import { router, useSegments } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { CatalogImage } from '@/components/catalog/catalog-image';
@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useFloatingBarOffset } from '@/hooks/use-bottom-inset';
+import { useMiniPlayerOffset } from '@/hooks/use-bottom-inset';
 import { useNowPlaying, usePlaybackPosition, usePlaybackStatus } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { playerStrings } from '@/i18n/player';
@@ -19,16 +19,14 @@ import { usePlayToggle } from './use-play-toggle';
 // The bar has a fixed height, which screens leave clear. The full player scales without a limit.
 const MAX_TEXT_SCALE = 1.3;
 
-/** Floats above every screen but the player itself, while a stop is selected. */
+/** Shows while a stop is selected. */
 export function MiniPlayer() {
   const { playback } = useServices();
   const nowPlaying = useNowPlaying();
   const hasFailed = usePlaybackStatus() === 'failed';
   const playToggle = usePlayToggle();
-  const [rootSegment] = useSegments();
-  const tabBarHeight = rootSegment === '(tabs)' ? sizes.tabBar + spacing.sm : 0;
-  const bottom = useFloatingBarOffset() + tabBarHeight;
-  if (!nowPlaying || rootSegment === 'player') return null;
+  const bottom = useMiniPlayerOffset();
+  if (!nowPlaying) return null;
 
   const { tour, stops, stop, stopIndex } = nowPlaying;
   const details = hasFailed

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useServices } from '@/hooks/use-services';
 import { motion, shadows, spacing } from '@/theme/metrics';
 
@@ -22,6 +23,8 @@ export function ToastHost() {
   const { toastStore } = useServices();
   const toast = useStore(toastStore, (state) => state.toast);
   const top = useSafeAreaInsets().top + HEADER_CLEARANCE;
+  // A toast with an action takes touches, so it lies near the thumb and off the first rows.
+  const bottom = useBottomInset();
   useAnnouncement(toast && [toast.title, toast.detail].filter(Boolean).join('. '));
 
   useEffect(() => {
@@ -37,7 +40,7 @@ export function ToastHost() {
     <Animated.View
       key={title}
       entering={FadeInUp.duration(motion.fadeMs)}
-      style={[styles.position, { top, pointerEvents: action ? 'auto' : 'none' }]}
+      style={[styles.position, action ? { bottom } : { top, pointerEvents: 'none' }]}
     >
       <Card role="status" isHighlighted style={styles.card}>
         <GoldIcon name={icon} size={40} />
