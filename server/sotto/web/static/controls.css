@@ -31,7 +31,7 @@
 
 .button.primary {
   border-color: transparent;
-  background: var(--gold-gradient);
+  background: var(--gold-gradient) border-box;
   font-weight: 700;
 }
 
@@ -101,6 +101,13 @@ textarea {
 
 ::placeholder {
   color: var(--secondary-text);
+}
+
+select {
+  padding-right: 36px;
+  background: var(--card) url('select-arrow.svg') right 12px center / 16px no-repeat;
+  appearance: none;
+  text-overflow: ellipsis;
 }
 
 textarea {
