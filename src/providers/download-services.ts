@@ -39,8 +39,11 @@ export async function loadDownloadServices(services: CoreServices & PlaybackServ
   return { downloadsStore, downloadManager, deleteUnusedMedia };
 }
 
-export function startDownloadServices(services: CoreServices & DownloadServices): Unsubscribe[] {
-  const { catalogRepository, mediaLibrary, downloadManager, deleteUnusedMedia } = services;
+export function startDownloadServices(
+  services: CoreServices & PlaybackServices & DownloadServices,
+): Unsubscribe[] {
+  const { catalogRepository, mediaLibrary, playback, downloadManager, deleteUnusedMedia } =
+    services;
   const imagePrefetcher = new CatalogImagePrefetcher(mediaLibrary);
   downloadManager.resumeDownloads();
   return [
@@ -53,7 +56,11 @@ export function startDownloadServices(services: CoreServices & DownloadServices)
         imagePrefetcher.prefetchFiles(listCatalogImageFiles(catalog, artworkIndex));
       },
     ),
-    () => imagePrefetcher.dispose(),
+    // On weak Wi-Fi, a visitor who is waiting for sound needs all of the bandwidth.
+    playback.transport.store.subscribe(({ status }) =>
+      status === 'loading' ? imagePrefetcher.pause() : imagePrefetcher.resume(),
+    ),
+    () => imagePrefetcher.pause(),
     () => downloadManager.dispose(),
   ];
 }

@@ -7,9 +7,8 @@ from fastapi.concurrency import run_in_threadpool
 
 from sotto.assistant.knowledge_base import KnowledgeBase, load_knowledge_base
 from sotto.assistant.knowledge_service import Answer
-from sotto.assistant.transactions import run_in_transaction
 from sotto.catalog.revision import get_revision
-from sotto.database import Database
+from sotto.database import Database, run_in_transaction
 from sotto.orm import get_utc_now
 
 

@@ -5,9 +5,8 @@ from sqlalchemy.orm import Session
 
 from sotto.assistant.knowledge_service import KnowledgeService
 from sotto.assistant.schemas import AssistantReply, AssistantRequest
-from sotto.assistant.transactions import run_in_transaction
 from sotto.assistant.unanswered_questions import delete_expired_questions, record_question
-from sotto.database import DatabaseDependency
+from sotto.database import DatabaseDependency, run_in_transaction
 from sotto.rate_limits.service import RateLimit
 
 router = APIRouter(tags=["assistant"])

@@ -59,7 +59,9 @@ class LabelCatalog:
             tour for tour in self._records.stops_by_tour if tour.exhibition_id == exhibition.id
         ]
         tours.sort(key=lambda tour: (tour.audience == Audience.CHILD, tour.title))
-        artworks = [work for work in self._records.artworks if work.exhibition_id == exhibition.id]
+        artworks = [
+            work for work in self._records.displayed_artworks if work.exhibition_id == exhibition.id
+        ]
         artworks.sort(key=lambda artwork: artwork.title.casefold())
         tour_subjects = [subject for tour in tours for subject in self._list_tour_subjects(tour)]
         return [*tour_subjects, *artworks]

@@ -20,7 +20,7 @@ class PublishedRecords:
     exhibitions: list[Exhibition]
     events: list[Event]
     outlets: list[Outlet]
-    artworks: list[Artwork]
+    displayed_artworks: list[Artwork]
     """Those with an exhibition or a pin. `load_artwork_rows` gives the whole collection."""
     stops_by_tour: dict[Tour, list[Stop]]
     floors: list[MapFloor]
@@ -56,7 +56,7 @@ def load_published_records(session: Session) -> PublishedRecords:
         exhibitions=list(exhibitions),
         events=list(events),
         outlets=list(outlets),
-        artworks=list(artworks),
+        displayed_artworks=list(artworks),
         stops_by_tour=stops_by_tour,
         floors=list(session.scalars(select(MapFloor))),
         pins=[

@@ -98,3 +98,12 @@ def test_delta_applied_to_its_base_equals_a_full_sync(client, save):
         assert apply_delta(base, delta) == client.get("/sync").json()
 
     check_edits()
+
+
+def test_delta_keeps_a_line_break_in_an_artwork(client, save):
+    revision = client.get("/sync").json()["revision"]
+    save(build_artwork(body="First,\nsecond"))
+
+    delta = client.get("/sync", params={"since": revision}).json()
+
+    assert delta["artworks"][0]["body"] == "First,\nsecond"

@@ -39,21 +39,40 @@ export function listCatalogImageFiles(
 /** Stores the catalogue's images in the background. A failed file waits for the next sync. */
 export class CatalogImagePrefetcher {
   private readonly limitConcurrency = pLimit(CONCURRENT_FILE_COUNT);
-  private readonly abortController = new AbortController();
+  private abortController = new AbortController();
+  private remainingFiles = new Set<MediaFile>();
 
   constructor(private readonly mediaLibrary: MediaLibrary) {}
 
   /** Replaces any files that are still waiting. */
   prefetchFiles(files: MediaFile[]): void {
-    const options = { signal: this.abortController.signal, onProgress: () => {} };
-    this.limitConcurrency.clearQueue();
-    for (const file of files) {
-      this.limitConcurrency(() => this.mediaLibrary.downloadFile(file, options)).catch(() => {});
-    }
+    this.remainingFiles = new Set(files);
+    this.enqueueRemainingFiles();
   }
 
-  dispose(): void {
+  /** Also aborts the files in flight, which frees the connection at once. */
+  pause(): void {
     this.limitConcurrency.clearQueue();
     this.abortController.abort();
+  }
+
+  resume(): void {
+    if (!this.abortController.signal.aborted) return;
+    this.abortController = new AbortController();
+    this.enqueueRemainingFiles();
+  }
+
+  private enqueueRemainingFiles(): void {
+    const { signal } = this.abortController;
+    if (signal.aborted) return;
+    this.limitConcurrency.clearQueue();
+    for (const file of this.remainingFiles) {
+      void this.limitConcurrency(async () => {
+        await this.mediaLibrary
+          .downloadFile(file, { signal, onProgress: () => {} })
+          .catch(() => {});
+        if (!signal.aborted) this.remainingFiles.delete(file);
+      });
+    }
   }
 }

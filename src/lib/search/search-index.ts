@@ -6,6 +6,7 @@ import {
   DESCRIPTION_FIELDS,
   type MatchMode,
   NAME_FIELDS,
+  selectTerms,
 } from './search-query';
 import { isStopWord, splitTerms, toAccessionTerm } from './search-terms';
 import { TimeSlicer } from './time-slicer';
@@ -45,26 +46,28 @@ export class SearchIndex<Item> {
   private constructor(
     private readonly items: readonly Item[],
     private readonly shards: Shard[],
+    private readonly termCounts: Map<string, number>,
   ) {}
 
   static async build<Item>(
     items: readonly Item[],
     toDocument: (item: Item) => SearchDocument,
   ): Promise<SearchIndex<Item>> {
-    const shards = Array.from({ length: Math.ceil(items.length / MAX_SHARD_SIZE) }, createShard);
+    const termCounts = new Map<string, number>();
+    const shardCount = Math.ceil(items.length / MAX_SHARD_SIZE);
+    const shards = Array.from({ length: shardCount }, () => createShard(termCounts));
     const slicer = new TimeSlicer();
     for (const [id, item] of items.entries()) {
       // Round robin gives the shards similar term frequencies, which makes their scores comparable.
       shards[id % shards.length]?.add({ ...toDocument(item), id });
       if (slicer.isSliceExpired) await slicer.yieldToEventLoop();
     }
-    return new SearchIndex(items, shards);
+    return new SearchIndex(items, shards, termCounts);
   }
 
   async search(text: string, options: SearchOptions<Item>): Promise<SearchMatches<Item>> {
     const { mode, isVisible = () => true, signal } = options;
-    const query = buildQuery(text, mode);
-    const filter = (result: SearchResult) => isVisible(this.getItem(result));
+    const searchShard = this.createShardSearch(text, mode);
     const slicer = new TimeSlicer();
     let bestResults: SearchResult[] = [];
     let totalCount = 0;
@@ -72,7 +75,7 @@ export class SearchIndex<Item> {
     for (const shard of this.shards) {
       if (slicer.isSliceExpired) await slicer.yieldToEventLoop();
       if (signal?.aborted) break;
-      const results = shard.search(query, { filter });
+      const results = searchShard(shard).filter((result) => isVisible(this.getItem(result)));
       totalCount += results.length;
       bestResults = [...bestResults, ...results.slice(0, MAX_RESULT_COUNT)]
         .sort((left, right) => right.score - left.score)
@@ -87,6 +90,28 @@ export class SearchIndex<Item> {
     };
   }
 
+  /**
+   * MiniSearch scores every match of every term before it intersects them. Searching for the
+   * rarest term first spares it the thousands of documents that only have "oil" or "untitled".
+   */
+  private createShardSearch(text: string, mode: MatchMode): (shard: Shard) => SearchResult[] {
+    const terms = selectTerms(text);
+    const query = buildQuery(text, terms, mode);
+    if (terms.length <= 1) return (shard) => shard.search(query);
+
+    // A term without a count is unfinished or mistyped, and may match any number of documents.
+    const getCount = (term: string) => this.termCounts.get(term) ?? Infinity;
+    const rarestTerm = terms.reduce((rarest, term) =>
+      getCount(term) < getCount(rarest) ? term : rarest,
+    );
+    const candidateQuery = buildQuery(text, [rarestTerm], mode);
+    return (shard) => {
+      const candidateIds = new Set(shard.search(candidateQuery).map(({ id }) => id));
+      if (candidateIds.size === 0) return [];
+      return shard.search(query, { boostDocument: (id) => (candidateIds.has(id) ? 1 : 0) });
+    };
+  }
+
   private getItem({ id }: SearchResult): Item {
     const item = this.items[id];
     if (item === undefined) throw new RangeError(`Search result id ${id} has no item.`);
@@ -94,14 +119,18 @@ export class SearchIndex<Item> {
   }
 }
 
-function createShard(): Shard {
+/** The shard adds each term that it indexes to `termCounts`. */
+function createShard(termCounts: Map<string, number>): Shard {
   return new MiniSearch({
     fields: [...NAME_FIELDS, ...DESCRIPTION_FIELDS, ACCESSION_FIELD],
     tokenize: (text, field) =>
       field === ACCESSION_FIELD ? [toAccessionTerm(text)] : splitTerms(text),
-    processTerm: (term, field = '') =>
-      isStopWord(term) && DESCRIPTION_FIELDS.includes(field) ? null : term,
+    processTerm(term, field = '') {
+      if (isStopWord(term) && DESCRIPTION_FIELDS.includes(field)) return null;
+      termCounts.set(term, (termCounts.get(term) ?? 0) + 1);
+      return term;
+    },
     // `buildQuery` has already split the query into terms.
-    searchOptions: { tokenize: (term) => [term] },
+    searchOptions: { tokenize: (term) => [term], processTerm: (term) => term },
   });
 }

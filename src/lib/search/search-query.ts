@@ -19,19 +19,19 @@ const DIGIT_PATTERN = /\d/;
 
 export type MatchMode = 'prefix' | 'typo';
 
-/** Matches documents that have every keyword of `text`, or `text` as their accession number. */
-export function buildQuery(text: string, mode: MatchMode): Query {
+/** Matches documents that have all of `terms`, or `text` as their accession number. */
+export function buildQuery(text: string, terms: string[], mode: MatchMode): Query {
   const textQuery: Query = {
     combineWith: 'AND',
     boost: FIELD_BOOSTS,
-    queries: selectTerms(text).map(mode === 'typo' ? buildTypoQuery : buildPrefixQuery),
+    queries: terms.map(mode === 'typo' ? buildTypoQuery : buildPrefixQuery),
   };
   if (!DIGIT_PATTERN.test(text)) return textQuery;
   return { combineWith: 'OR', queries: [textQuery, buildAccessionQuery(text)] };
 }
 
 /** Keeps stop words only if `text` has nothing else, as when "an" is the start of "angel". */
-function selectTerms(text: string): string[] {
+export function selectTerms(text: string): string[] {
   const terms = [...new Set(splitTerms(text))];
   const keywords = terms.filter((term) => !isStopWord(term));
   return (keywords.length > 0 ? keywords : terms).slice(0, MAX_TERM_COUNT);
