@@ -34,5 +34,7 @@ export interface Device {
   subscribeToConnectivity: Subscribe<boolean>;
   /** Reports whether the app is in the foreground. */
   subscribeToForeground: Subscribe<boolean>;
+  /** Colours the system's own dialogs and pickers. "auto" follows the phone. */
+  setSystemColorScheme(scheme: 'dark' | 'light' | 'auto'): void;
   reportError(error: unknown): void;
 }

@@ -1,4 +1,5 @@
 import { createContext, use } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -10,7 +11,9 @@ export const IsTabScreenContext = createContext(false);
 
 /** The distance from the screen's bottom edge to the lowest floating bar. */
 export function useFloatingBarOffset(): number {
-  return Math.max(useSafeAreaInsets().bottom - spacing.sm, spacing.md);
+  // The iPhone's inset has spare room above the home indicator. Android's is all buttons.
+  const gap = Platform.OS === 'android' ? spacing.sm : -spacing.sm;
+  return Math.max(useSafeAreaInsets().bottom + gap, spacing.md);
 }
 
 /** The distance from the screen's bottom edge to the mini player, which lies above any tab bar. */

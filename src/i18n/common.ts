@@ -1,11 +1,9 @@
 export const commonStrings = {
-  appName: 'Sotto',
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
   done: 'Done',
   loading: 'Loading',
-  ok: 'OK',
   seeAll: 'See all',
   tryAgain: 'Try again',
   goHome: 'Go to Home',

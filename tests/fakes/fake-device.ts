@@ -73,6 +73,7 @@ export class FakeDevice implements Device {
   readonly display = new FakeDisplay();
   readonly motionSensor = createEmitter<MotionSample>();
   readonly haptics = { notify: jest.fn() };
+  readonly setSystemColorScheme = jest.fn();
   readonly reportError = jest.fn();
 
   private readonly connectivityEmitter = createEmitter<boolean>();

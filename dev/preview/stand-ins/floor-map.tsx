@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import { createPortal } from 'react-dom';
 
 import type { FloorImage, FloorMap, FloorMapProps, MapMarker } from '@/device/floor-map';
-import { clamp } from '@/lib/map/floor-geometry';
+import { clamp } from '@/lib/math/clamp';
 
 const BACKGROUND_LAYER_ID = 'background';
 

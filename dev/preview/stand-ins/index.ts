@@ -84,6 +84,7 @@ export function createPreviewDevice(apiUrl: string): Device {
       document.addEventListener('visibilitychange', handleChange);
       return () => document.removeEventListener('visibilitychange', handleChange);
     },
+    setSystemColorScheme: () => {},
     reportError: (error) => console.error(error),
   };
 }

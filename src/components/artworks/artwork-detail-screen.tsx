@@ -30,7 +30,7 @@ export function ArtworkDetailScreen({ artwork }: { artwork: Artwork }) {
 
   return (
     <View style={styles.wall}>
-      <Screen actions={<FavouriteButton artworkId={artwork.id} />}>
+      <Screen hasKeyboardInsets actions={<FavouriteButton artworkId={artwork.id} />}>
         <ScrollView
           // iOS scrolls a multiline input, such as the comment box, into view only with this.
           automaticallyAdjustKeyboardInsets

@@ -2,12 +2,11 @@ import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
-import { useBackPress } from '@/hooks/use-back-press';
+import { ModalLayer } from '@/components/ui/modal-layer';
 import { useMediaUri } from '@/hooks/use-media-uri';
 import { artworkStrings } from '@/i18n/artworks';
 import { commonStrings } from '@/i18n/common';
@@ -32,60 +31,46 @@ export function ZoomViewer({ artwork, imageDetails, onClose }: Props) {
   const { gesture, imageStyle, zoomBy } = useZoom(size, viewport);
   const uri = useMediaUri(getImageFile(artwork, 'full'));
   const thumbnailUri = useMediaUri(getImageFile(artwork, 'thumbnail'));
-  useBackPress(onClose);
 
   return (
-    <Portal>
+    <ModalLayer label={artwork.title} onClose={onClose} style={styles.dialog}>
       <ColorSchemeContext value="dark">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={artwork.title}
-          onAccessibilityEscape={onClose}
-          style={[StyleSheet.absoluteFill, styles.dialog]}
-        >
-          <StatusBar style="light" />
-          <GestureDetector gesture={gesture}>
-            <View collapsable={false} style={styles.viewport}>
-              <Animated.View style={imageStyle}>
-                <Image
-                  accessible
-                  accessibilityLabel={imageDetails.altText || artwork.title}
-                  source={uri}
-                  placeholder={thumbnailUri}
-                  placeholderContentFit="cover"
-                  // By default the picture is decoded at its unzoomed size.
-                  allowDownscaling={false}
-                  style={size}
-                />
-              </Animated.View>
-            </View>
-          </GestureDetector>
-          <View style={[styles.controls, { top: top + spacing.sm }]}>
-            <IconButton
-              icon="close"
-              label={commonStrings.close}
-              variant="glass"
-              onPress={onClose}
-            />
+        <StatusBar style="light" />
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.viewport}>
+            <Animated.View style={imageStyle}>
+              <Image
+                accessible
+                accessibilityLabel={imageDetails.altText || artwork.title}
+                source={uri}
+                placeholder={thumbnailUri}
+                placeholderContentFit="cover"
+                // By default the picture is decoded at its unzoomed size.
+                allowDownscaling={false}
+                style={size}
+              />
+            </Animated.View>
           </View>
-          <View style={[styles.controls, { bottom: bottom + spacing.lg }]}>
-            <IconButton
-              icon="add"
-              label={artworkStrings.zoomIn}
-              variant="glass"
-              onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)}
-            />
-            <IconButton
-              icon="remove"
-              label={artworkStrings.zoomOut}
-              variant="glass"
-              onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
-            />
-          </View>
+        </GestureDetector>
+        <View style={[styles.controls, { top: top + spacing.sm }]}>
+          <IconButton icon="close" label={commonStrings.close} variant="glass" onPress={onClose} />
+        </View>
+        <View style={[styles.controls, { bottom: bottom + spacing.lg }]}>
+          <IconButton
+            icon="add"
+            label={artworkStrings.zoomIn}
+            variant="glass"
+            onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)}
+          />
+          <IconButton
+            icon="remove"
+            label={artworkStrings.zoomOut}
+            variant="glass"
+            onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
+          />
         </View>
       </ColorSchemeContext>
-    </Portal>
+    </ModalLayer>
   );
 }
 

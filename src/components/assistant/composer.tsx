@@ -7,14 +7,15 @@ import { Touchable } from '@/components/ui/touchable';
 import { useChat } from '@/hooks/use-chat';
 import { useServices } from '@/hooks/use-services';
 import { assistantStrings } from '@/i18n/assistant';
-import { countMessageCharacters, MAX_MESSAGE_LENGTH } from '@/lib/assistant/chat-state';
+import { MAX_MESSAGE_LENGTH } from '@/lib/assistant/chat-state';
+import { countCharacters } from '@/lib/format/count-characters';
 import { sizes, spacing } from '@/theme/metrics';
 
 export function Composer() {
   const { chat, chatDraftStore } = useServices();
   const { isWaiting } = useChat();
   const text = useStore(chatDraftStore, (draft) => draft.text);
-  const length = countMessageCharacters(text);
+  const length = countCharacters(text.trim());
   const isTooLong = length > MAX_MESSAGE_LENGTH;
   const canSend = length > 0 && !isTooLong && !isWaiting;
 

@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/use-services';
 import { brandColors } from '@/theme/colors';
 
 /** Pull to refresh. It spins only for the visitor's own pull, and not for a background sync. */
-export function useCatalogRefreshControl(): ReactElement<RefreshControlProps> {
+export function useCatalogRefreshControl(topOffset = 0): ReactElement<RefreshControlProps> {
   const { catalogRepository } = useServices();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -19,6 +19,7 @@ export function useCatalogRefreshControl(): ReactElement<RefreshControlProps> {
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={refreshCatalog}
+      progressViewOffset={topOffset}
       tintColor={brandColors.gold}
       colors={[brandColors.gold]}
     />

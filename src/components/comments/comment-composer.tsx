@@ -9,7 +9,8 @@ import { Text } from '@/components/ui/text';
 import { useQueueChange } from '@/hooks/use-offline-queue';
 import { useServices } from '@/hooks/use-services';
 import { commentStrings } from '@/i18n/comments';
-import { commentFormSchema, countCharacters, MAX_COMMENT_LENGTH } from '@/lib/account/form-schemas';
+import { commentFormSchema, MAX_COMMENT_LENGTH } from '@/lib/account/form-schemas';
+import { countCharacters } from '@/lib/format/count-characters';
 
 const COUNTER_THRESHOLD = 400;
 // About five lines, after which the text scrolls, so that Post stays above the keyboard.

@@ -1,4 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CatalogImage } from '@/components/catalog/catalog-image';
@@ -8,7 +10,8 @@ import { SheetBackground, SheetHandle } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useMuseumDate } from '@/hooks/use-app-status';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useBackPress } from '@/hooks/use-back-press';
+import { IsTabScreenContext, useBottomInset } from '@/hooks/use-bottom-inset';
 import { useCatalog } from '@/hooks/use-catalog';
 import { commonStrings } from '@/i18n/common';
 import { joinDetails } from '@/lib/format/format-quantities';
@@ -36,6 +39,9 @@ export function PinSheet({ feature, maxHeight, onNextStop, onHeightChange, onClo
   const { title, eyebrow, image } = summarizeFeature(feature, useMuseumDate());
   const location = describeFloorAndWing(feature.pin, useCatalog().museum);
   const paddingBottom = useBottomInset() + spacing.sm;
+  // A pushed map was opened for its pin, so there the back button leaves the screen.
+  const isTabScreen = use(IsTabScreenContext);
+  useBackPress(onClose, useIsFocused() && isTabScreen);
   useAnnouncement(`${title}, ${location}`);
 
   return (

@@ -23,6 +23,9 @@ export function MemberCardSheet({ displayName, memberNo, details, onClose }: Pro
     width - 2 * spacing.gutter,
     height * MAX_QR_CODE_HEIGHT_FRACTION,
   );
+  const { earpiece } = useServices();
+  // Showing the card holds the phone upright, as if at the ear.
+  useEffect(() => earpiece.suspendDetection(), [earpiece]);
   useFullBrightness();
 
   return (

@@ -67,7 +67,7 @@ export function HeroScreen({ image, caption, leading, actions, children }: Props
       <Animated.ScrollView
         onScroll={handleScroll}
         scrollEventThrottle={16}
-        refreshControl={useCatalogRefreshControl()}
+        refreshControl={useCatalogRefreshControl(top)}
       >
         <View
           style={[

@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { useCatalogRefreshControl } from '@/components/catalog/use-catalog-refresh-control';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
@@ -10,10 +16,22 @@ import { ScreenHeader } from './screen-header';
 type ScreenProps = { title?: string; actions?: ReactNode; children: ReactNode };
 
 /** A header above content that brings its own scrolling, such as a virtualised list. */
-export function Screen({ title, actions, children }: ScreenProps) {
+export function Screen({
+  title,
+  actions,
+  hasKeyboardInsets,
+  children,
+}: ScreenProps & {
+  /** The content's scroll view sets `automaticallyAdjustKeyboardInsets`, which only iOS has. */
+  hasKeyboardInsets?: boolean;
+}) {
   return (
     // Edge to edge, Android no longer resizes the window for the keyboard either.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!(hasKeyboardInsets && Platform.OS === 'ios')}
+      style={styles.screen}
+    >
       <ScreenHeader title={title}>{actions}</ScreenHeader>
       {children}
     </KeyboardAvoidingView>
@@ -28,8 +46,9 @@ export function ScrollScreen({
 }: ScreenProps & { isRefreshable?: boolean }) {
   const refreshControl = useCatalogRefreshControl();
   return (
-    <Screen {...props}>
+    <Screen hasKeyboardInsets {...props}>
       <ScrollView
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         refreshControl={isRefreshable ? refreshControl : undefined}
         contentContainerStyle={useScreenContentStyle()}

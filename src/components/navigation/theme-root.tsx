@@ -1,12 +1,13 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { usePreference } from '@/hooks/use-preference';
+import { useServices } from '@/hooks/use-services';
 import { colorsByScheme, type ColorScheme } from '@/theme/colors';
 import { buildPaperTheme } from '@/theme/paper-theme';
 import { ColorSchemeContext } from '@/theme/use-theme';
@@ -18,6 +19,10 @@ export function ThemeRoot({ children }: { children: ReactNode }) {
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const paperTheme = useMemo(() => buildPaperTheme(scheme), [scheme]);
   const navigationTheme = useMemo(() => buildNavigationTheme(scheme), [scheme]);
+  const { device } = useServices();
+  useEffect(() => {
+    device.setSystemColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance, device]);
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colorsByScheme[scheme].background }}>

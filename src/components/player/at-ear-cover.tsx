@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ModalLayer } from '@/components/ui/modal-layer';
 import { useServices } from '@/hooks/use-services';
 import { playerStrings } from '@/i18n/player';
 import { brandColors } from '@/theme/colors';
@@ -22,27 +22,23 @@ export function AtEarCover() {
   if (!isAtEar) return null;
 
   return (
-    // A portal that mounts later lies above any open sheet or dialog.
-    <Portal>
+    <ModalLayer
+      label={playerStrings.atEar.title}
+      onClose={() => earpiece.dismissPose()}
+      style={[styles.cover, { paddingBottom }]}
+    >
       <ColorSchemeContext value="dark">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={playerStrings.atEar.title}
-          style={[StyleSheet.absoluteFill, styles.cover, { paddingBottom }]}
-        >
-          <EmptyState icon="ear" {...playerStrings.atEar} />
-          <Button
-            label={playerStrings.leaveEarMode}
-            variant="outline"
-            delayLongPress={DISMISS_HOLD_MS}
-            onLongPress={() => earpiece.dismissPose()}
-            accessibilityActions={ACTIVATE_ACTIONS}
-            onAccessibilityAction={() => earpiece.dismissPose()}
-          />
-        </View>
+        <EmptyState icon="ear" {...playerStrings.atEar} />
+        <Button
+          label={playerStrings.leaveEarMode}
+          variant="outline"
+          delayLongPress={DISMISS_HOLD_MS}
+          onLongPress={() => earpiece.dismissPose()}
+          accessibilityActions={ACTIVATE_ACTIONS}
+          onAccessibilityAction={() => earpiece.dismissPose()}
+        />
       </ColorSchemeContext>
-    </Portal>
+    </ModalLayer>
   );
 }
 

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { commonStrings } from '@/i18n/common';
@@ -35,6 +35,7 @@ function DialogCard(props: Props) {
   const { title, message, confirmLabel, isDestructive, isBusy, onConfirm, onCancel, children } =
     props;
   const cardStyles = useCardStyles();
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       visible

@@ -7,6 +7,8 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 
+import { clamp } from '@/lib/math/clamp';
+
 const DRAG_THRESHOLD = 6;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -73,5 +75,5 @@ export function DragTrack({
 }
 
 function clampFraction(fraction: number): number {
-  return Math.min(Math.max(fraction, 0), 1);
+  return clamp(fraction, 0, 1);
 }

@@ -5,15 +5,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackPress } from '@/hooks/use-back-press';
 import { commonStrings } from '@/i18n/common';
 import { radii, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/use-theme';
 
 import { IconButton } from './icon-button';
+import { ModalLayer } from './modal-layer';
 import { Text } from './text';
 
 const MAX_HEIGHT_FRACTION = 0.82;
@@ -25,41 +24,32 @@ export function Sheet({ title, onClose, children }: Props) {
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  useBackPress(onClose);
 
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
+    <ModalLayer label={title} onClose={onClose}>
+      <BottomSheet
+        // The library's default merges the content into one "adjustable" element.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        maxDynamicContentSize={maxHeight}
+        onClose={onClose}
+        backdropComponent={Backdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
       >
-        <BottomSheet
-          // The library's default merges the content into one "adjustable" element.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          enablePanDownToClose
-          maxDynamicContentSize={maxHeight}
-          onClose={onClose}
-          backdropComponent={Backdrop}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-        >
-          <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-            <View style={styles.header}>
-              <Text role="heading" variant="title" style={styles.title}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={commonStrings.close} onPress={onClose} />
-            </View>
-            {children}
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </View>
-    </Portal>
+        <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={commonStrings.close} onPress={onClose} />
+          </View>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </ModalLayer>
   );
 }
 

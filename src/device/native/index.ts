@@ -4,7 +4,7 @@ import Constants from 'expo-constants';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 
 import type { Device } from '../device';
 import { getApiUrl } from './api-url';
@@ -54,6 +54,7 @@ export function createNativeDevice(): Device {
       );
       return () => subscription.remove();
     },
+    setSystemColorScheme: Appearance.setColorScheme,
     reportError,
   };
 }

@@ -37,6 +37,8 @@ export function createNativeVideoPlayer(): VideoPlayer {
       unload();
       const player = createVideoPlayer({ uri });
       player.timeUpdateEventInterval = STATUS_INTERVAL_SEC;
+      // Android's default is false, although the library's types say true.
+      player.preservesPitch = true;
       subscriptions = [
         player.addListener('statusChange', () => emitStatus(player)),
         player.addListener('playingChange', () => emitStatus(player)),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { accountErrorStrings as messages } from '@/i18n/account';
+import { countCharacters } from '@/lib/format/count-characters';
 
 export const CODE_DIGIT_COUNT = 6;
 export const MAX_COMMENT_LENGTH = 500;
@@ -8,11 +9,6 @@ const MAX_EMAIL_LENGTH = 254;
 const MAX_DISPLAY_NAME_LENGTH = 40;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
-
-/** Counts code points, as the server does. `text.length` would count an emoji twice. */
-export function countCharacters(text: string): number {
-  return [...text].length;
-}
 
 function buildLengthCheck(minLength: number, maxLength: number): (text: string) => boolean {
   return (text) => countCharacters(text) >= minLength && countCharacters(text) <= maxLength;

@@ -47,8 +47,3 @@ export type AssistantReply = z.infer<typeof assistantReplySchema>;
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 export type ChatHistory = z.infer<typeof chatHistorySchema>;
 export type ChatDraft = z.infer<typeof chatDraftSchema>;
-
-/** Counts code points, as the server does. */
-export function countMessageCharacters(text: string): number {
-  return [...text.trim()].length;
-}

@@ -3,6 +3,7 @@
  * axes, and the corners survive iOS's rounding to 32-bit floats.
  */
 import type { Bounds, FloorImage, LngLat, MapCamera } from '@/device/floor-map';
+import { clamp } from '@/lib/math/clamp';
 import type { MapFloor } from '@/types/catalog';
 
 const FLOOR_WIDTH_DEGREES = 0.1;
@@ -74,12 +75,8 @@ export function zoomCamera(camera: MapCamera, zoomDelta: number, viewport: Viewp
   return centerCamera(target, camera.zoom + zoomDelta, viewport);
 }
 
-export function getVisibleHeight({ height, topInset, bottomInset }: Viewport): number {
+function getVisibleHeight({ height, topInset, bottomInset }: Viewport): number {
   return Math.max(height - topInset - bottomInset, 1);
-}
-
-export function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.min(Math.max(value, minimum), maximum);
 }
 
 function centerCamera(target: LngLat, requestedZoom: number, viewport: Viewport): MapCamera {

@@ -2,8 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import type { MediaPlayer, MediaSource, MediaStatus } from '@/device/media-player';
 import type { Unsubscribe } from '@/device/subscription';
+import { clamp } from '@/lib/math/clamp';
 
 export const LOADING_TIMEOUT_MS = 20_000;
+const START_TOLERANCE_SEC = 0.5;
 
 /** `loading` means that the visitor wants sound and there is none yet, buffering included. */
 export type TransportStatus = 'paused' | 'loading' | 'playing' | 'finished' | 'failed';
@@ -65,7 +67,7 @@ export class MediaTransport {
 
   seekTo(requestedSec: number): void {
     if (!this.track) return;
-    const positionSec = Math.min(Math.max(requestedSec, 0), this.track.durationSec);
+    const positionSec = clamp(requestedSec, 0, this.track.durationSec);
     this.store.setState({ positionSec });
     if (this.store.getState().status === 'finished') this.setStatus('paused');
     if (this.sourceState === 'ready') void this.seekPlayer(positionSec);
@@ -102,8 +104,8 @@ export class MediaTransport {
     if (status.didFail) {
       this.failTrack();
     } else if (this.sourceState === 'loading') {
-      // The previous source's last events may still arrive, so only readiness counts here.
-      if (status.isLoaded && !status.didFinish) this.handleSourceReady();
+      // The previous source's last events may still arrive. A new source is at its start.
+      if (status.isLoaded && status.positionSec < START_TOLERANCE_SEC) this.handleSourceReady();
     } else if (status.didFinish) {
       this.handleFinish();
     } else {

@@ -46,6 +46,18 @@ describe('playing', () => {
     expect(app.device.audioPlayer.playedTitles).toEqual(['The Ferryman']);
   });
 
+  test('late events of the previous stop do not move the next one', async () => {
+    await playStop(101);
+    app.server.delayMs = 500;
+    await playStop(102);
+
+    app.device.audioPlayer.emitStatus({ isLoaded: true, positionSec: 58 });
+    app.device.audioPlayer.emitStatus({ isLoaded: true, positionSec: 58 });
+    await advanceTime();
+
+    expect(app.playback.transport.store.getState().positionSec).toBe(0);
+  });
+
   test('pausing while a stop loads keeps it silent', async () => {
     app.server.delayMs = 500;
     await playStop(101);

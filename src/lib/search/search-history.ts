@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const MAX_QUERY_LENGTH = 100;
-export const MAX_HISTORY_ENTRY_COUNT = 20;
+const MAX_HISTORY_ENTRY_COUNT = 20;
 export const MAX_HISTORY_DELETION_COUNT = 100;
 
 export const searchHistorySchema = z.object({
@@ -20,7 +20,7 @@ export function normalizeQuery(text: string): string {
 }
 
 /** Two queries with the same key are duplicates. */
-export function getQueryKey(query: string): string {
+function getQueryKey(query: string): string {
   return normalizeQuery(query).toLowerCase();
 }
 
