@@ -1,12 +1,12 @@
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from sotto.accounts.router import router as accounts_router
 from sotto.admin.app import mount_admin
 from sotto.assistant.knowledge_service import KnowledgeService
 from sotto.assistant.router import router as assistant_router
+from sotto.body_limit import BodyLimitMiddleware
 from sotto.comments.router import router as comments_router
 from sotto.database import Database
 from sotto.errors import ErrorResponse, register_error_handlers
@@ -19,7 +19,6 @@ from sotto.sync.router import router as sync_router
 from sotto.sync.service import SyncBodyCache
 from sotto.website.app import mount_website
 
-MAX_REQUEST_BODY_BYTES = 256 * 1024
 API_ROUTERS = [health_router, sync_router, accounts_router, comments_router, assistant_router]
 
 
@@ -39,7 +38,7 @@ def create_app(settings: Settings, mailer: Mailer, knowledge_service: KnowledgeS
     app.state.database = Database(settings.database_url)
     app.state.sync_body_cache = SyncBodyCache()
 
-    app.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BODY_BYTES)
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in API_ROUTERS:
         app.include_router(router)

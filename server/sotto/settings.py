@@ -1,11 +1,14 @@
 """Configuration, read from environment variables of the same name in upper case."""
 
+from contextlib import suppress
 from enum import StrEnum
 from pathlib import Path
 from typing import Annotated
 
 from pydantic import Field, NameEmail, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 8
@@ -18,10 +21,25 @@ class SmtpSecurity(StrEnum):
     NONE = "none"
 
 
-class Settings(BaseSettings):
+class DatabaseSettings(BaseSettings):
+    """All that the commands other than `sotto serve` need."""
+
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: Annotated[str, Field(repr=False)]
+
+    @field_validator("database_url")
+    @classmethod
+    def validate_database_url(cls, database_url: str) -> str:
+        # The parser's own message may quote the password.
+        with suppress(ArgumentError, ValueError):
+            url = make_url(database_url)
+            if url.drivername == "mysql+pymysql" and url.database:
+                return database_url
+        raise ValueError("must have the form mysql+pymysql://user:password@host/database")
+
+
+class Settings(DatabaseSettings):
     media_directory: Path
     secret_key: Annotated[str, Field(repr=False)]
     mail_from: NameEmail
@@ -32,7 +50,7 @@ class Settings(BaseSettings):
     smtp_password: SecretStr | None = None
     # Below the app's timeout of 15 s, so that the visitor sees the mail error.
     smtp_timeout_sec: Annotated[float, Field(gt=0)] = 10
-    knowledge_service_url: str | None = None
+    knowledge_service_url: Annotated[str | None, Field(pattern=r"^https?://", repr=False)] = None
 
     @field_validator("secret_key")
     @classmethod

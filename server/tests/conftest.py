@@ -13,6 +13,8 @@ from sotto.database import Database, migrate_database
 from sotto.orm import Base
 from tests.fake_mailer import FakeMailer
 
+pytest_plugins = ["tests.staff_fixtures", "tests.visitor_fixtures"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, max_examples=25)
 hypothesis_settings.load_profile("seeded")
 

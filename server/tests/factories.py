@@ -94,3 +94,17 @@ def build_tour(**fields):
         "is_published": True,
     }
     return Tour(**defaults | fields)
+
+
+def build_catalog(record_id, text):
+    """Build one complete record of each kind but a floor, all with `record_id` and named `text`."""
+    shared_fields = {"id": record_id, "image": build_asset(), "image_alt_text": text}
+    pin = build_pin(id=record_id, name=text)
+    exhibition = build_exhibition(**shared_fields, title=text, summary=text)
+    artwork = build_artwork(**shared_fields, title=text, artist=text, pin=pin)
+    stop = build_stop(**shared_fields, title=text, artwork=artwork, pin=pin)
+    return [
+        build_event(**shared_fields, title=text, description=text, location_pin=pin),
+        build_outlet(**shared_fields, name=text, hours=text),
+        build_tour(**shared_fields, title=text, exhibition=exhibition, stops=[stop]),
+    ]

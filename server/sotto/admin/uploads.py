@@ -6,7 +6,6 @@ from dataclasses import dataclass
 from enum import StrEnum
 from http import HTTPStatus
 from pathlib import Path
-from tempfile import NamedTemporaryFile
 
 from fastapi import APIRouter, Request, Response
 from fastapi.responses import PlainTextResponse
@@ -18,7 +17,7 @@ from sotto.errors import SottoError
 from sotto.media.errors import InvalidMediaError
 from sotto.media.models import MediaAsset, MediaKind
 from sotto.media.service import import_floor_image, import_image, import_recording
-from sotto.media.storage import report_full_disk
+from sotto.media.storage import create_staging_directory, delete_abandoned_staging_directories
 from sotto.web.forms import UploadDependency
 from sotto.web.rendering import render_page
 
@@ -97,7 +96,9 @@ def _import_upload(upload: UploadFile | None, rule: UploadRule, directory: Path)
         raise InvalidMediaError("Choose a file.")
     if (upload.size or 0) > rule.max_bytes:
         raise InvalidMediaError(rule.too_large_message)
-    with report_full_disk(), NamedTemporaryFile() as source_file:
-        shutil.copyfileobj(upload.file, source_file)
-        source_file.flush()
-        return rule.import_file(Path(source_file.name), directory)
+    delete_abandoned_staging_directories(directory)
+    with create_staging_directory(directory) as staging_directory:
+        source_path = staging_directory / "source"
+        with source_path.open("wb") as source_file:
+            shutil.copyfileobj(upload.file, source_file)
+        return rule.import_file(source_path, directory)

@@ -4,7 +4,7 @@ from typing import Annotated
 import typer
 
 from sotto.admin.staff.service import change_password, create_account, find_account
-from sotto.cli.startup import connect_database, load_settings
+from sotto.cli.startup import connect_migrated_database
 from sotto.email_addresses import InvalidEmailError, normalize_email
 from sotto.passwords import InvalidPasswordError
 
@@ -20,7 +20,7 @@ def create_staff(
         email = normalize_email(email)
     except InvalidEmailError:
         sys.exit(f"{email!r} is not an email address.")
-    database = connect_database(load_settings().database_url)
+    database = connect_migrated_database()
     with database.session_factory.begin() as session:
         account = find_account(session, email)
         if account and not reset_password:

@@ -11,7 +11,7 @@ from rich.console import Console
 from rich.progress import MofNCompleteColumn, Progress
 from sqlalchemy.exc import DBAPIError
 
-from sotto.cli.startup import connect_database, load_settings
+from sotto.cli.startup import connect_migrated_database
 from sotto.imports.dates import DateOrder
 from sotto.imports.errors import ImportFileError
 from sotto.imports.fields import ColumnMapping, find_column_index, recognize_columns
@@ -46,7 +46,7 @@ def run_import(
     should_publish: bool = False,
     date_order: DateOrder | None = None,
 ) -> None:
-    database = connect_database(load_settings().database_url)
+    database = connect_migrated_database()
     try:
         with _create_progress() as progress, database.session_factory.begin() as session:
             reading_task = progress.add_task("Reading", total=None)

@@ -7,7 +7,7 @@ from fastapi import FastAPI
 
 from sotto.app import create_app
 from sotto.assistant.factory import create_knowledge_service
-from sotto.cli.startup import connect_database, load_settings
+from sotto.cli.startup import check_media_directory, connect_migrated_database, load_settings
 from sotto.mail.smtp_mailer import SmtpMailer
 
 # With uvicorn's 5 s, a busy host kills each worker before it has imported the app.
@@ -29,7 +29,8 @@ def serve(
     workers: Annotated[int, typer.Option(envvar="WORKERS", min=1)] = 2,
 ) -> None:
     """Serve the API, the back office and the account pages."""
-    connect_database(load_settings().database_url)
+    check_media_directory(load_settings().media_directory)
+    connect_migrated_database().engine.dispose()
     uvicorn.run(
         f"{__name__}:{create_production_app.__name__}",
         factory=True,

@@ -5,7 +5,6 @@ asset that belongs to no session yet. Pass it to `session.merge`, since equal co
 """
 
 from pathlib import Path
-from tempfile import TemporaryDirectory
 
 import av
 from PIL import Image
@@ -15,7 +14,7 @@ from sotto.media.audio import convert_audio
 from sotto.media.containers import read_duration_sec
 from sotto.media.errors import InvalidMediaError
 from sotto.media.models import MediaAsset, MediaKind
-from sotto.media.storage import report_full_disk, store_file
+from sotto.media.storage import create_staging_directory, store_file
 from sotto.media.video import convert_video, extract_poster, has_video_stream
 
 
@@ -43,8 +42,8 @@ def create_silhouette(image_asset: MediaAsset, media_directory: Path) -> MediaAs
 def import_recording(source_path: Path, media_directory: Path) -> MediaAsset:
     """Import audio or video, whichever the file holds."""
     try:
-        with report_full_disk(), TemporaryDirectory() as temporary_directory:
-            output_path = Path(temporary_directory, "output.mp4")
+        with create_staging_directory(media_directory) as staging_directory:
+            output_path = staging_directory / "output.mp4"
             if has_video_stream(source_path):
                 convert_video(source_path, output_path)
                 asset = _store_recording(output_path, MediaKind.VIDEO, media_directory)

@@ -13,6 +13,10 @@ mimetypes.add_type("image/webp", ".webp")
 class ImmutableStaticFiles(StaticFiles):
     """Serves content-addressed files, which any cache may keep for ever."""
 
+    def lookup_path(self, path: str) -> tuple[str, os.stat_result | None]:
+        # `path` is already normalised. Names with a leading dot are staging directories.
+        return ("", None) if path.startswith(".") else super().lookup_path(path)
+
     def file_response(
         self,
         full_path: PathLike,

@@ -1,7 +1,10 @@
 import errno
 import os
+import shutil
+import time
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import contextmanager, suppress
+from datetime import timedelta
 from hashlib import sha256
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -9,6 +12,9 @@ from tempfile import TemporaryDirectory
 from sotto.media.errors import StorageFullError
 
 CONTENT_HASH_LENGTH = 32
+STAGING_PREFIX = ".staging-"
+# Longer than any conversion, so that no worker deletes the files of a running one.
+STAGING_LIFETIME = timedelta(days=1)
 
 
 @contextmanager
@@ -22,12 +28,28 @@ def report_full_disk() -> Iterator[None]:
         raise
 
 
-@report_full_disk()
+@contextmanager
+def create_staging_directory(media_directory: Path) -> Iterator[Path]:
+    """Provide a directory for unfinished files, which is never served."""
+    with report_full_disk(), TemporaryDirectory(dir=media_directory, prefix=STAGING_PREFIX) as name:
+        yield Path(name)
+
+
+def delete_abandoned_staging_directories(media_directory: Path) -> None:
+    """Delete the unfinished files of killed workers."""
+    cutoff_timestamp = time.time() - STAGING_LIFETIME.total_seconds()
+    for directory in media_directory.glob(f"{STAGING_PREFIX}*"):
+        # Another worker may delete the directory first.
+        with suppress(FileNotFoundError):
+            if directory.stat().st_mtime < cutoff_timestamp:
+                shutil.rmtree(directory)
+
+
 def store_file(media_directory: Path, content: bytes, extension: str) -> str:
     """Write `content` under its hash and return the file name. A partial file is never visible."""
     file_name = f"{sha256(content).hexdigest()[:CONTENT_HASH_LENGTH]}.{extension}"
-    with TemporaryDirectory(dir=media_directory, prefix=".staging-") as staging_directory:
-        staged_path = Path(staging_directory, file_name)
+    with create_staging_directory(media_directory) as staging_directory:
+        staged_path = staging_directory / file_name
         with staged_path.open("wb") as staged_file:
             staged_file.write(content)
             staged_file.flush()

@@ -15,6 +15,7 @@ from sotto.media.audio import add_audio_stream, encode_audio_packets, measure_lo
 from sotto.media.containers import FilterChain, filter_frames, open_output, open_source
 from sotto.media.errors import InvalidMediaError
 
+MAX_SOURCE_SIDE = 8192
 MAX_LONG_SIDE = 1280
 MAX_SHORT_SIDE = 720
 MAX_FRAME_RATE = 30
@@ -37,8 +38,13 @@ def has_video_stream(source_path: Path) -> bool:
 
 def convert_video(source_path: Path, output_path: Path) -> None:
     with open_source(source_path) as source:
+        source_stream = source.streams.video[0]
+        if max(source_stream.width, source_stream.height) > MAX_SOURCE_SIDE:
+            raise InvalidMediaError(
+                f"This video is too large. Use one of at most {MAX_SOURCE_SIDE:,} pixels a side."
+            )
         first_frame = next(source.decode(video=0), None)
-        source_rate = source.streams.video[0].average_rate or Fraction(MAX_FRAME_RATE)
+        source_rate = source_stream.average_rate or Fraction(MAX_FRAME_RATE)
         has_audio = bool(source.streams.audio)
     if first_frame is None:
         raise InvalidMediaError("This video has no picture.")

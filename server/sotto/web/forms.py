@@ -6,6 +6,8 @@ from typing import Annotated
 from fastapi import Depends, Request
 from starlette.datastructures import ImmutableMultiDict, UploadFile
 
+from sotto.media.storage import report_full_disk
+
 FormText = ImmutableMultiDict[str, str]
 
 # WTForms converts parts of a name to list indices, and fails on long or non-ASCII numbers.
@@ -17,7 +19,9 @@ UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ud800-\udfff]")
 
 async def read_form_text(request: Request) -> FormText:
     """Return the text fields, so that no WTForms field is ever handed a file."""
-    form_data = await request.form(max_files=1)
+    # The parser spools a large upload to the temporary directory.
+    with report_full_disk():
+        form_data = await request.form(max_files=1)
     return FormText(
         [
             (name, UNSTORABLE_CHARACTERS.sub("", value))

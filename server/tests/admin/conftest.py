@@ -1,29 +1,9 @@
 import pytest
 
-from sotto.admin.staff.service import create_account
 from tests.admin.browser_form import BrowserForm
-from tests.admin.staff_client import STAFF_EMAIL, STAFF_PASSWORD, StaffClient, find_asset_id
+from tests.admin.staff_client import find_asset_id
 from tests.factories import build_floor
 from tests.media.source_files import write_image
-
-
-@pytest.fixture
-def staff_account(database):
-    with database.session_factory.begin() as session:
-        return create_account(session, STAFF_EMAIL, STAFF_PASSWORD)
-
-
-@pytest.fixture
-def guest_client(app):
-    with StaffClient(app) as client:
-        yield client
-
-
-@pytest.fixture
-def staff_client(app, staff_account):
-    with StaffClient(app) as client:
-        client.sign_in()
-        yield client
 
 
 @pytest.fixture

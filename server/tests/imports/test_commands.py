@@ -11,7 +11,7 @@ ARTWORKS = "Accession,Title\nA.1,Red Sails\n"
 
 @pytest.fixture
 def run_command(settings, tmp_path, monkeypatch):
-    monkeypatch.setattr("sotto.cli.import_runner.load_settings", lambda: settings)
+    monkeypatch.setenv("DATABASE_URL", settings.database_url)
 
     def run_with_file(command, text, *options, env=None):
         path = tmp_path / "export.csv"

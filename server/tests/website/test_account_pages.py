@@ -1,7 +1,6 @@
 from datetime import date
 
 import pytest
-from fastapi.testclient import TestClient
 from sqlalchemy import select
 
 from sotto.accounts.models import User
@@ -9,25 +8,7 @@ from sotto.accounts.sign_in import CODE_REQUESTS_PER_EMAIL
 from sotto.website.browser_session import SESSION_LIFETIME
 from tests.admin.staff_client import find_input_value
 from tests.visitors import PASSWORD, build_membership, get_comment_bodies
-
-EMAIL = "ana@example.com"
-
-
-class Browser(TestClient):
-    def __init__(self, app, mailer):
-        super().__init__(app, base_url="https://testserver/account")
-        self._mailer = mailer
-
-    def submit(self, path, **fields):
-        csrf_token = find_input_value(self.get("/sign-in").text, "csrf_token")
-        return self.post(path, data={"csrf_token": csrf_token, **fields})
-
-    def sign_in(self):
-        self.submit("/sign-in", email=EMAIL)
-        return self.submit("/code", code=self._mailer.get_latest_code())
-
-    def is_signed_in(self):
-        return self.get("/").url.path == "/account/"
+from tests.website.browser import EMAIL, Browser
 
 
 @pytest.fixture

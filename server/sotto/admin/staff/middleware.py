@@ -1,13 +1,14 @@
 from urllib.parse import urlencode
 
 from fastapi import Request
-from fastapi.concurrency import run_in_threadpool
-from starlette.middleware.body_limit import RequestBodyLimitMiddleware
+from sqlalchemy.exc import OperationalError
 from starlette.types import ASGIApp, Receive, Scope, Send
 
 from sotto.admin.models import StaffAccount
 from sotto.admin.staff.service import resume_session
-from sotto.database import Database
+from sotto.body_limit import set_body_limit
+from sotto.database import run_in_transaction
+from sotto.web.error_pages import render_database_error_page
 from sotto.web.rendering import redirect_to
 
 SESSION_TOKEN_KEY = "token"
@@ -23,31 +24,34 @@ class RequireStaffMiddleware:
     """
 
     def __init__(self, app: ASGIApp, max_body_bytes: int) -> None:
-        self.public_app = app
-        self.staff_app = RequestBodyLimitMiddleware(app, max_body_bytes)
+        self.app = app
+        self.max_body_bytes = max_body_bytes
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        request = Request(scope)
-        path = scope["path"]
+        responder = await self._choose_responder(Request(scope))
+        await responder(scope, receive, send)
+
+    async def _choose_responder(self, request: Request) -> ASGIApp:
+        path = request.scope["path"]
         if path == SIGN_IN_PATH or path.startswith(STATIC_PATH_PREFIX):
-            await self.public_app(scope, receive, send)
-        elif account := await _authenticate_request(request):
-            request.state.staff = account
-            await self.staff_app(scope, receive, send)
-        else:
+            return self.app
+        try:
+            account = await _authenticate_request(request)
+        # The application's exception handlers do not cover middleware.
+        except OperationalError as error:
+            return render_database_error_page(request, error)
+        if account is None:
             query = f"?{urlencode({'next': path})}" if request.method == "GET" else ""
-            await redirect_to(SIGN_IN_PATH + query)(scope, receive, send)
+            return redirect_to(SIGN_IN_PATH + query)
+        request.state.staff = account
+        set_body_limit(request.scope, self.max_body_bytes)
+        return self.app
 
 
 async def _authenticate_request(request: Request) -> StaffAccount | None:
     token = request.session.get(SESSION_TOKEN_KEY)
     if token is None:
         return None
-    database: Database = request.app.state.database
-
-    def load_account() -> StaffAccount | None:
-        with database.session_factory.begin() as session:
-            return resume_session(session, token)
-
-    async with database.transaction_semaphore:
-        return await run_in_threadpool(load_account)
+    return await run_in_transaction(
+        request.app.state.database, lambda session: resume_session(session, token)
+    )
