@@ -38,12 +38,15 @@ class User(Base):
 
 
 class Membership(Base):
-    """Belongs to an email from `normalize_email`, so that it can exist before the account."""
+    """Belongs to an email from `normalize_email`, so that it can exist before the account.
+
+    Deleting the account clears the email, and the museum keeps the number, tier and expiry date.
+    """
 
     __tablename__ = "memberships"
 
     id: Mapped[str] = mapped_column(define_exact_string(), primary_key=True, default=generate_id)
-    email: Mapped[str] = mapped_column(define_exact_string(MAX_EMAIL_LENGTH), unique=True)
+    email: Mapped[str | None] = mapped_column(define_exact_string(MAX_EMAIL_LENGTH), unique=True)
     tier: Mapped[MembershipTier]
     # Not unique: the members of a joint membership share one number.
     member_no: Mapped[str] = mapped_column(String(MAX_MEMBER_NO_LENGTH))

@@ -1,7 +1,7 @@
 import re
 import unicodedata
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from sotto.accounts.errors import DisplayNameLengthError, DisplayNameNotAllowedError
@@ -51,5 +51,9 @@ def delete_user(session: Session, user: User, *, should_delete_comments: bool) -
     """Delete the account. Foreign keys delete its records and anonymise its comments."""
     if should_delete_comments:
         session.execute(delete(Comment).filter_by(user_id=user.id))
-    session.execute(delete(Membership).filter_by(email=user.email))
+    session.execute(
+        update(Membership)
+        .filter_by(email=user.email)
+        .values(email=None, version=Membership.version + 1)
+    )
     session.delete(user)

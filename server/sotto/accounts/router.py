@@ -103,7 +103,7 @@ def delete_account(
     session: SessionDependency,
     should_delete_comments: Annotated[bool, Query(alias="deleteComments")] = False,
 ) -> None:
-    """Delete the account with its membership. Comments that stay become anonymous."""
+    """Delete the account and unlink its membership. Comments that stay become anonymous."""
     profiles.delete_user(session, user, should_delete_comments=should_delete_comments)
 
 

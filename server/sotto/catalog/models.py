@@ -21,6 +21,8 @@ from sotto.orm import Base, ValidatedJson, define_exact_string, generate_id, get
 SHORT_TEXT_LENGTH = 200
 # Collection systems export titles, artists and media of several hundred characters.
 LONG_TEXT_LENGTH = 1000
+# A TEXT column holds 65,535 bytes, and a character takes up to four.
+MAX_PROSE_LENGTH = 16_000
 FLOOR_LEVELS = range(1, 7)
 
 

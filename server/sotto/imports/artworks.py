@@ -2,13 +2,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from sotto.catalog.codes import generate_artwork_code
-from sotto.catalog.models import LONG_TEXT_LENGTH, SHORT_TEXT_LENGTH, Artwork
+from sotto.catalog.models import LONG_TEXT_LENGTH, MAX_PROSE_LENGTH, SHORT_TEXT_LENGTH, Artwork
 from sotto.catalog.revision import lock_catalog
 from sotto.imports.errors import RowError
 from sotto.imports.fields import ImportField
 from sotto.imports.importer import Importer, ImportOptions, Record
-
-MAX_BODY_LENGTH = 16_000
 
 ARTWORK_FIELDS = (
     ImportField(
@@ -61,7 +59,7 @@ ARTWORK_FIELDS = (
         "body",
         "Text",
         ("label text", "wall text", "public description", "description", "text", "body"),
-        MAX_BODY_LENGTH,
+        MAX_PROSE_LENGTH,
         is_multiline=True,
     ),
 )

@@ -79,6 +79,7 @@ class MemberImporter(Importer):
 
     def load_records(self, session: Session, for_update: bool) -> list[Record]:
         query = select(Membership.id, *(getattr(Membership, field.name) for field in self.fields))
+        query = query.where(Membership.email.is_not(None))
         rows = session.execute(query.with_for_update() if for_update else query).mappings()
         return [dict(row) for row in rows]
 

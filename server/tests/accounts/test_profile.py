@@ -66,6 +66,16 @@ def test_email_or_filtered_word_is_refused_as_display_name(save, ana, display_na
     assert get_error(rename(ana, display_name)) == (422, "display_name_not_allowed")
 
 
+def test_deletion_unlinks_a_paid_membership_and_keeps_it(session, save, ana):
+    membership = build_membership()
+    save(membership)
+
+    ana.call("DELETE", "/me")
+
+    session.refresh(membership)
+    assert membership.email is None
+
+
 def test_deletion_leaves_no_row_with_the_user_id_or_email(
     session, save, ana, ben, artwork, exclusive_artwork
 ):

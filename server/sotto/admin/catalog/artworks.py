@@ -24,7 +24,6 @@ from sotto.admin.records.resource import ListFilter, Row
 from sotto.admin.records.routes import build_resource_section
 from sotto.admin.section import Link, NavigationGroup
 from sotto.admin.uploads import UploadKind
-from sotto.admin.wording import format_count, join_phrases
 from sotto.catalog.codes import generate_artwork_code
 from sotto.catalog.enums import PinCategory
 from sotto.catalog.models import (
@@ -35,6 +34,7 @@ from sotto.catalog.models import (
 )
 from sotto.comments.models import Comment, CommentStatus
 from sotto.media.service import create_silhouette
+from sotto.wording import format_count, join_phrases
 
 REPRINT_WARNING = (
     "This work has a new code, and its old label no longer works. Print a new label and replace it."

@@ -68,7 +68,7 @@ class PinResource(Resource[MapPin]):
     form_class = PinForm
     form_template = "admin/catalog/pin.html"
     search_columns = (MapPin.name,)
-    column_headings = ("Floor", "Wing")
+    column_headings = ("Location",)
 
     def get_title(self, record: MapPin) -> str:
         return record.name
@@ -78,7 +78,7 @@ class PinResource(Resource[MapPin]):
 
     def describe_row(self, context: RequestContext, record: MapPin) -> Row:
         wing_name = get_wing_names(context.museum)[record.wing]
-        return Row(describe_kind(record), [f"Floor {record.level}", wing_name])
+        return Row(describe_kind(record), [f"Floor {record.level}, {wing_name}"])
 
     def build_filters(self, context: RequestContext) -> Mapping[str, ListFilter]:
         levels = context.session.scalars(select(MapFloor.level).order_by(MapFloor.level))

@@ -22,13 +22,13 @@ from sotto.admin.records.resource import ListFilter, Resource, Row
 from sotto.admin.records.routes import build_resource_section
 from sotto.admin.section import AttentionItem, NavigationGroup
 from sotto.admin.uploads import UploadKind
-from sotto.admin.wording import format_count
 from sotto.catalog.enums import ExhibitionKind, TourCategory
 from sotto.catalog.models import (
     Exhibition,
     Stop,
     Tour,
 )
+from sotto.wording import format_count
 
 CATEGORY_LABELS = {
     TourCategory.DISPLAY: "Long-term display",
@@ -46,7 +46,7 @@ class TourForm(RecordForm):
         "Exhibition",
         Exhibition,
         "/admin/exhibitions",
-        description="The app hides the tour once its exhibition has ended.",
+        description="The app lists the tour only while its exhibition is on show.",
     )
     image = MediaField("Cover picture", UploadKind.IMAGE)
     image_alt_text = define_alt_text_field()

@@ -3,12 +3,9 @@ from collections.abc import Callable, Sequence
 from wtforms import Field, Form, StringField, TextAreaField
 from wtforms.validators import DataRequired, ValidationError
 
-from sotto.catalog.models import SHORT_TEXT_LENGTH
+from sotto.catalog.models import MAX_PROSE_LENGTH, SHORT_TEXT_LENGTH
 from sotto.email_addresses import InvalidEmailError, normalize_email
 from sotto.web.forms import strip_text
-
-# A TEXT column holds 65,535 bytes, and a character takes up to four.
-MAX_PROSE_LENGTH = 16_000
 
 Validator = Callable[[Form, Field], None]
 

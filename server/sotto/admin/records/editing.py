@@ -10,10 +10,10 @@ from wtforms import Field
 from sotto.admin.context import RequestContext
 from sotto.admin.fields.form import RecordForm
 from sotto.admin.records.resource import Resource
-from sotto.admin.wording import join_phrases
 from sotto.errors import InvalidRequestError, SottoError
 from sotto.web.forms import FormText
 from sotto.web.rendering import FlashCategory, redirect_to, set_flash
+from sotto.wording import join_phrases
 
 IS_PUBLISHED_BY_ACTION = {"publish": True, "unpublish": False}
 

@@ -12,7 +12,6 @@ from sqlalchemy.orm import joinedload
 from sotto.admin.context import ContextDependency, RequestContext
 from sotto.admin.paging import ListQuery, ListQueryDependency, Page, build_search_filter, load_page
 from sotto.admin.section import NavigationEntry, NavigationGroup, Section
-from sotto.admin.wording import format_count
 from sotto.catalog.models import Artwork, Exhibition, Tour
 from sotto.errors import NotFoundError
 from sotto.labels.content import LabelCatalog
@@ -20,6 +19,7 @@ from sotto.labels.drawing import LABEL_HEIGHT_MM, LABEL_WIDTH_MM
 from sotto.labels.pdf import LABELS_PER_SHEET, count_sheets, render_labels
 from sotto.sync.published_records import load_published_records
 from sotto.web.rendering import redirect_to, set_flash
+from sotto.wording import format_count
 
 LABELS_URL = "/admin/labels"
 MAX_LABEL_COUNT = 1500

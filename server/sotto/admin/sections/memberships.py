@@ -70,11 +70,11 @@ class MembershipResource(Resource[Membership]):
     icon = "card"
     form_class = MembershipForm
     search_columns = (Membership.email, Membership.member_no)
-    column_headings = ("Tier", "Expiry date", "Status")
+    column_headings = ("Status", "Expiry date")
     list_template = "admin/memberships/list.html"
 
     def get_title(self, record: Membership) -> str:
-        return record.email
+        return record.email or "No email (account deleted)"
 
     def select_records(self) -> Select[Membership]:
         return select(Membership).order_by(Membership.email)
@@ -85,7 +85,9 @@ class MembershipResource(Resource[Membership]):
     def describe_row(self, context: RequestContext, record: Membership) -> Row:
         expiry = format_date(record.expires_on) if record.expires_on else "Never"
         status = record.get_status(context.today)
-        return Row(record.member_no, [record.tier.capitalize(), expiry, status.capitalize()])
+        return Row(
+            f"{record.tier.capitalize()} · {record.member_no}", [status.capitalize(), expiry]
+        )
 
     def build_filters(self, context: RequestContext) -> Mapping[str, ListFilter]:
         has_tier = Membership.tier != MembershipTier.NONE

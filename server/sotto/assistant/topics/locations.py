@@ -2,7 +2,6 @@
 
 from functools import partial
 
-from sotto.admin.wording import join_phrases
 from sotto.assistant.knowledge_service import Answer, build_answer
 from sotto.assistant.language.question import Question
 from sotto.assistant.schemas import LinkedScreen
@@ -11,6 +10,7 @@ from sotto.assistant.topics.content import VisibleContent
 from sotto.assistant.topics.formatting import build_link, format_list, join_sentences
 from sotto.catalog.enums import FacilityType, OutletType, PinCategory
 from sotto.sync.schemas import MapPin, Outlet
+from sotto.wording import join_phrases
 
 PHRASINGS_BY_OUTLET_TYPE = {
     OutletType.CAFE: ["cafe", "coffee", "cake", "sandwich"],

@@ -90,7 +90,7 @@ def upgrade() -> None:
     op.create_table(
         "memberships",
         sa.Column("id", sa.String(length=64, collation="utf8mb4_0900_bin"), nullable=False),
-        sa.Column("email", sa.String(length=254, collation="utf8mb4_0900_bin"), nullable=False),
+        sa.Column("email", sa.String(length=254, collation="utf8mb4_0900_bin"), nullable=True),
         sa.Column(
             "tier",
             sa.Enum(

@@ -10,10 +10,10 @@ from sotto.admin.context import (
 from sotto.admin.paging import ListQueryDependency, build_search_filter, count_rows, load_page
 from sotto.admin.section import MAX_ATTENTION_LINKS, AttentionItem, Link
 from sotto.admin.sections.faq.entries import FaqResource
-from sotto.admin.wording import format_count
 from sotto.assistant.models import FaqEntry, UnansweredQuestion
 from sotto.assistant.unanswered_questions import RETENTION_PERIOD, select_retained_questions
 from sotto.web.rendering import redirect_to, set_flash
+from sotto.wording import format_count
 
 URL = "/admin/unanswered-questions"
 ICON = "help-circle"

@@ -8,9 +8,10 @@ from wtforms.validators import ValidationError
 
 from sotto.admin.context import ContextDependency, RequestContext
 from sotto.admin.fields.form import AdminForm
-from sotto.admin.fields.text import MAX_PROSE_LENGTH, define_text_field
+from sotto.admin.fields.text import define_text_field
 from sotto.admin.paging import ListQuery, ListQueryDependency, build_search_filter, load_page
 from sotto.admin.sections.moderation.comments import COMMENTS_URL
+from sotto.catalog.models import MAX_PROSE_LENGTH
 from sotto.comments.models import MAX_FILTERED_WORD_LENGTH, FilteredWord
 from sotto.comments.word_filter import normalize_words
 from sotto.user_text import clean_line
