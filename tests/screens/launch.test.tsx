@@ -49,3 +49,12 @@ test('a rendering error is reported, and the visitor sees no technical text', as
   expect(screen.queryByText(/Technical text/)).toBeNull();
   expect(device.reportError).toHaveBeenCalledWith(error);
 });
+
+test('a deep link opens on the very first launch, and Back leads to Home', async () => {
+  const app = await renderApp('/tour/harbour-tour');
+  expect(screen.getByRole('button', { name: 'Start tour' })).toBeVisible();
+
+  await press('Back');
+
+  expect(app.getPathname()).toBe('/');
+});

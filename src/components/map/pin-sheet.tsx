@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { CatalogImage } from '@/components/catalog/catalog-image';
 import { describeFloorAndWing } from '@/components/listings/listing-text';
 import { IconButton } from '@/components/ui/icon-button';
-import { SheetBackground, SheetHandle } from '@/components/ui/sheet';
+import { SheetPanel } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useMuseumDate } from '@/hooks/use-app-status';
@@ -45,16 +45,7 @@ export function PinSheet({ feature, maxHeight, onNextStop, onHeightChange, onClo
   useAnnouncement(`${title}, ${location}`);
 
   return (
-    <BottomSheet
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      enablePanDownToClose
-      maxDynamicContentSize={maxHeight}
-      onClose={onClose}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-    >
+    <SheetPanel maxDynamicContentSize={maxHeight} onClose={onClose}>
       <BottomSheetScrollView>
         <View
           role="region"
@@ -95,7 +86,7 @@ export function PinSheet({ feature, maxHeight, onNextStop, onHeightChange, onClo
           <PinActions feature={feature} onNextStop={onNextStop} />
         </View>
       </BottomSheetScrollView>
-    </BottomSheet>
+    </SheetPanel>
   );
 }
 

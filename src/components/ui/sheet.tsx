@@ -1,6 +1,7 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
@@ -27,18 +28,7 @@ export function Sheet({ title, onClose, children }: Props) {
 
   return (
     <ModalLayer label={title} onClose={onClose}>
-      <BottomSheet
-        // The library's default merges the content into one "adjustable" element.
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        enablePanDownToClose
-        maxDynamicContentSize={maxHeight}
-        onClose={onClose}
-        backdropComponent={Backdrop}
-        backgroundComponent={SheetBackground}
-        handleComponent={SheetHandle}
-      >
+      <SheetPanel maxDynamicContentSize={maxHeight} onClose={onClose} backdropComponent={Backdrop}>
         <BottomSheetScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
           <View style={styles.header}>
             <Text role="heading" variant="title" style={styles.title}>
@@ -48,16 +38,32 @@ export function Sheet({ title, onClose, children }: Props) {
           </View>
           {children}
         </BottomSheetScrollView>
-      </BottomSheet>
+      </SheetPanel>
     </ModalLayer>
   );
 }
 
-export function SheetBackground() {
+/** The panel alone, for a sheet that leaves the screen behind it usable. */
+export function SheetPanel(props: BottomSheetProps) {
+  return (
+    <BottomSheet
+      // The library's default merges the content into one "adjustable" element.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      enablePanDownToClose
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      {...props}
+    />
+  );
+}
+
+function SheetBackground() {
   return <View style={[StyleSheet.absoluteFill, useStyles().background]} />;
 }
 
-export function SheetHandle() {
+function SheetHandle() {
   return <View style={useStyles().handle} />;
 }
 

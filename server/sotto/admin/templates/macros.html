@@ -1,5 +1,5 @@
 {# Import these "with context". #}
-{% from "web/macros.html" import render_csrf_input, render_icon with context %}
+{% from "web/macros.html" import render_csrf_input, render_empty_state, render_icon with context %}
 
 {% macro render_breadcrumb(label, url) %}
 <a class="breadcrumb" href="{{ url }}">{{ render_icon("chevron-back") }} <span>{{ label }}</span></a>
@@ -87,4 +87,12 @@
   </li>
   {% endfor %}
 </ul>
+{% endmacro %}
+
+{% macro render_no_matches(list_url, message="Try other words, or look through the whole list.") %}
+<div class="card">
+  {% call render_empty_state("search", "Nothing matches", message) %}
+  <a class="button" href="{{ list_url }}">Show all</a>
+  {% endcall %}
+</div>
 {% endmacro %}

@@ -1,6 +1,6 @@
 {% extends "admin/layout.html" %}
 {% from "web/macros.html" import render_empty_state with context %}
-{% from "admin/macros.html" import render_pagination, render_post_button, render_search_form with context %}
+{% from "admin/macros.html" import render_no_matches, render_pagination, render_post_button, render_search_form with context %}
 
 {% block title %}Unanswered questions{% endblock %}
 {% block description %}What the assistant could not answer, most asked first. Questions are kept for {{ retention_day_count }} days, with no record of who asked.{% endblock %}
@@ -39,11 +39,7 @@
 </div>
 {{ render_pagination(page) }}
 {% elif is_narrowed %}
-<div class="card">
-  {% call render_empty_state("search", "Nothing matches", "Try other words, or look through the whole list.") %}
-  <a class="button" href="{{ url }}">Show all</a>
-  {% endcall %}
-</div>
+{{ render_no_matches(url) }}
 {% else %}
 <div class="card">
   {{ render_empty_state("checkmark-circle", "No unanswered questions", "When the assistant cannot answer a visitor, the question is listed here.") }}

@@ -1,6 +1,6 @@
 {% extends "admin/layout.html" %}
 {% from "web/macros.html" import render_empty_state, render_icon, render_notice with context %}
-{% from "admin/macros.html" import render_filter_tabs, render_pagination, render_search_form, render_thumbnail with context %}
+{% from "admin/macros.html" import render_filter_tabs, render_no_matches, render_pagination, render_search_form, render_thumbnail with context %}
 
 {% block scripts %}<link rel="stylesheet" href="{{ static_url }}/labels.css">{% endblock %}
 {% block title %}Labels{% endblock %}
@@ -51,11 +51,7 @@
 </div>
 {{ render_pagination(page) }}
 {% elif search_text %}
-<div class="card">
-  {% call render_empty_state("search", "Nothing matches", "Try other words. Drafts are not listed, because they have no labels.") %}
-  <a class="button" href="?filter={{ subject }}">Show all</a>
-  {% endcall %}
-</div>
+{{ render_no_matches("?filter=" ~ subject, "Try other words. Drafts are not listed, because they have no labels.") }}
 {% else %}
 <div class="card">
   {% call render_empty_state("qr-code", "No published " ~ subject ~ "s", "Labels appear here once visitors can open what they describe.") %}

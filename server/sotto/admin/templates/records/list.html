@@ -1,6 +1,6 @@
 {% extends "admin/layout.html" %}
 {% from "web/macros.html" import render_empty_state, render_icon with context %}
-{% from "admin/macros.html" import render_filter_tabs, render_pagination, render_search_form, render_status_badge, render_thumbnail with context %}
+{% from "admin/macros.html" import render_filter_tabs, render_no_matches, render_pagination, render_search_form, render_status_badge, render_thumbnail with context %}
 
 {% block title %}{{ resource.plural_name }}{% endblock %}
 {% block description %}{{ resource.description }}{% endblock %}
@@ -54,11 +54,7 @@
 </div>
 {{ render_pagination(page) }}
 {% elif is_narrowed %}
-<div class="card">
-  {% call render_empty_state("search", "Nothing matches", "Try other words, or look through the whole list.") %}
-  <a class="button" href="{{ resource.url }}">Show all</a>
-  {% endcall %}
-</div>
+{{ render_no_matches(resource.url) }}
 {% else %}
 <div class="card">
   {% call render_empty_state(resource.icon, "Nothing here yet", "What you add will be listed here.") %}
