@@ -1,4 +1,3 @@
-import sys
 from typing import Annotated
 
 import typer
@@ -12,13 +11,9 @@ from sotto.mail.smtp_mailer import SmtpMailer
 
 # With uvicorn's 5 s, a busy host kills each worker before it has imported the app.
 WORKER_HEALTH_CHECK_TIMEOUT_SEC = 60
-# While one thread rebuilds the catalogue, each request waits this long for the GIL after every
-# read or write. Python's 5 ms adds up to more than a worker can absorb.
-THREAD_SWITCH_INTERVAL_SEC = 0.0002
 
 
 def create_production_app() -> FastAPI:
-    sys.setswitchinterval(THREAD_SWITCH_INTERVAL_SEC)
     settings = load_settings()
     return create_app(settings, SmtpMailer(settings), create_knowledge_service(settings))
 
