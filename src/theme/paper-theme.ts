@@ -1,16 +1,17 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { brandColors, colorsByScheme, type ColorScheme } from './colors';
 import { fontFamilies } from './typography';
 
+// Importing MD3DarkTheme would bundle all of Paper, because its Babel plugin has no entry for it.
 export function buildPaperTheme(scheme: ColorScheme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const colors = colorsByScheme[scheme];
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.background,
       background: colors.background,
@@ -23,7 +24,7 @@ export function buildPaperTheme(scheme: ColorScheme): MD3Theme {
       outlineVariant: colors.border,
       error: colors.error,
       backdrop: brandColors.backdrop,
-      elevation: { ...baseTheme.colors.elevation, level3: colors.surface },
+      elevation: { ...DefaultTheme.colors.elevation, level3: colors.surface },
     },
   };
 }
