@@ -53,7 +53,7 @@ module.exports = defineConfig([
   },
   // These run in Node.js, where nothing inlines environment variables.
   {
-    files: ['*.config.ts', 'dev/*.ts', 'bench/**', 'e2e/**'],
+    files: ['*.config.ts', 'dev/*.{ts,mts}', 'bench/**', 'e2e/**'],
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -32,7 +32,10 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
   }));
 
   return (
-    <GlassSurface style={[styles.bar, { bottom: useFloatingBarOffset() }]}>
+    <GlassSurface
+      borderRadius={radii.pill}
+      style={[styles.bar, { bottom: useFloatingBarOffset() }]}
+    >
       <Animated.View style={[styles.pill, { width: tabWidth }, pillStyle]} />
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, label, icon }, index) => {
@@ -66,7 +69,6 @@ const styles = StyleSheet.create({
     left: spacing.md,
     right: spacing.md,
     height: sizes.tabBar,
-    borderRadius: radii.pill,
   },
   pill: {
     position: 'absolute',

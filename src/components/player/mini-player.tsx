@@ -33,7 +33,7 @@ export function MiniPlayer() {
     ? playerStrings.failedBriefly
     : joinDetails(playerStrings.stopPosition(stopIndex + 1, stops.length), tour.title);
   return (
-    <GlassSurface style={[styles.bar, { bottom }]}>
+    <GlassSurface borderRadius={radii.lg} style={[styles.bar, { bottom }]}>
       <Touchable
         aria-label={playerStrings.open(stop.title, details)}
         onPress={() => router.navigate('/player')}
@@ -82,7 +82,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.sm,
     paddingRight: spacing.xs,
-    borderRadius: radii.lg,
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   image: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.sm },

@@ -5,13 +5,24 @@ import { shadows } from '@/theme/metrics';
 import { useTheme } from '@/theme/use-theme';
 
 /** A floating bar. Android's blur needs a target view, so it gets a denser tint instead. */
-export function GlassSurface({ style, children, ...props }: ViewProps) {
+export function GlassSurface({
+  borderRadius,
+  style,
+  children,
+  ...props
+}: ViewProps & { borderRadius: number }) {
   const { scheme, colors } = useTheme();
   const hasBlur = Platform.OS !== 'android';
   const backgroundColor = hasBlur ? colors.blurTint : colors.glass;
   return (
-    <View style={[styles.surface, { borderColor: colors.border }, style]} {...props}>
-      {hasBlur && <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />}
+    <View style={[styles.surface, { borderRadius, borderColor: colors.border }, style]} {...props}>
+      {hasBlur && (
+        <BlurView
+          tint={scheme}
+          intensity={60}
+          style={[StyleSheet.absoluteFill, { borderRadius }]}
+        />
+      )}
       <View style={[StyleSheet.absoluteFill, { backgroundColor }]} />
       {children}
     </View>
