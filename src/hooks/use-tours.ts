@@ -48,6 +48,11 @@ export function useResumeStop(content: TourContent | undefined): Stop | undefine
   );
 }
 
-export function useLastTour(): TourContent | undefined {
-  return useTourContent(useStore(useServices().progressStore, (state) => state.lastTourId));
+/** The last tour played if it is unfinished, or else any other unfinished tour. */
+export function useTourInProgress(): TourContent | undefined {
+  const tours = useToursOnShow();
+  return useStore(useServices().progressStore, (state) => {
+    const unfinishedTours = tours.filter((content) => findResumeStop(content, state));
+    return unfinishedTours.find(({ tour }) => tour.id === state.lastTourId) ?? unfinishedTours[0];
+  });
 }

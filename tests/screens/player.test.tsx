@@ -85,6 +85,15 @@ describe('Tour Player', () => {
     expect(device.audioPlayer.playedTitles).toEqual(['Red Sails']);
   });
 
+  test('Home still offers an unfinished tour after another one ends', async () => {
+    const app = await playStop('Red Sails');
+    await perform(() => app.services.playback.endTour('detectives'));
+
+    await app.restart('/');
+
+    expect(screen.getByRole('button', { name: /^Continue, Harbour Stories/ })).toBeVisible();
+  });
+
   test('the finish screen counts the heard stops', async () => {
     const { device } = await playStop('The Ferryman');
     await perform(() => device.audioPlayer.finishTrack());

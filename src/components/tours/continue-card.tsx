@@ -1,14 +1,14 @@
 import { ThumbnailRow } from '@/components/catalog/thumbnail-row';
 import { Icon } from '@/components/ui/icon';
 import { useTourActions } from '@/hooks/use-playback';
-import { useLastTour, useResumeStop } from '@/hooks/use-tours';
+import { useResumeStop, useTourInProgress } from '@/hooks/use-tours';
 import { playerStrings } from '@/i18n/player';
 import { tourStrings } from '@/i18n/tours';
 import { joinDetails } from '@/lib/format/format-quantities';
 
-/** Shows nothing unless the last tour played is still in progress and on show. */
+/** Shows nothing unless a tour that is on show is in progress. */
 export function ContinueCard() {
-  const content = useLastTour();
+  const content = useTourInProgress();
   const stop = useResumeStop(content);
   const { openTour } = useTourActions();
   if (!content || !stop) return null;

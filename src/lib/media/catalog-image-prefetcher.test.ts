@@ -2,6 +2,7 @@ import { FakeDevice } from '@tests/fakes/fake-device';
 import { advanceTime, startServices } from '@tests/support/start-services';
 
 import { listCatalogImageFiles } from './catalog-image-prefetcher';
+import { getFloorFile } from './media-file';
 
 const REPLY_DELAY_MS = 100;
 
@@ -30,4 +31,14 @@ test('every image is stored after the stop has loaded', async () => {
 
   const files = listCatalogImageFiles(app.server.catalog, null);
   expect(files.filter((file) => !app.mediaLibrary.hasFile(file))).toEqual([]);
+});
+
+test('a floor image whose first request fails is stored without another sync', async () => {
+  const device = new FakeDevice();
+  jest.spyOn(device.server, 'fetchMedia').mockRejectedValueOnce(new Error('Connection reset.'));
+  const app = await startServices(device);
+
+  await advanceTime(5000);
+
+  expect(app.mediaLibrary.hasFile(getFloorFile(app.server.catalog.mapFloors[0]!))).toBe(true);
 });

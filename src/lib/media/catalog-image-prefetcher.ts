@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { ArtworkIndex } from '@/lib/catalog/catalog-index';
+import { downloadFiles } from '@/lib/downloads/download-files';
 import type { CoreCatalog } from '@/types/catalog';
 
 import { getFloorFile, getImageFile, listDistinctFiles, type MediaFile } from './media-file';
@@ -36,7 +37,7 @@ export function listCatalogImageFiles(
   ]);
 }
 
-/** Stores the catalogue's images in the background. A failed file waits for the next sync. */
+/** Stores the catalogue's images in the background. After its retries, a file waits for a sync. */
 export class CatalogImagePrefetcher {
   private readonly limitConcurrency = pLimit(CONCURRENT_FILE_COUNT);
   private abortController = new AbortController();
@@ -68,9 +69,11 @@ export class CatalogImagePrefetcher {
     this.limitConcurrency.clearQueue();
     for (const file of this.remainingFiles) {
       void this.limitConcurrency(async () => {
-        await this.mediaLibrary
-          .downloadFile(file, { signal, onProgress: () => {} })
-          .catch(() => {});
+        await downloadFiles([file], {
+          mediaLibrary: this.mediaLibrary,
+          signal,
+          onProgress: () => {},
+        });
         if (!signal.aborted) this.remainingFiles.delete(file);
       });
     }

@@ -34,6 +34,8 @@ export class MediaTransport {
   private loadId = 0;
   private pendingSeekCount = 0;
   private wasAudible = false;
+  /** The status is `loading` because playback ran out of data, and not because it is starting. */
+  private isRebuffering = false;
   private rate = 1;
   private unsubscribeFromPlayer: Unsubscribe | null = null;
   private loadingTimeout: ReturnType<typeof setTimeout> | undefined;
@@ -135,7 +137,11 @@ export class MediaTransport {
     const { status } = this.store.getState();
     const isAudible = isPlaying && !isBuffering;
     if (isAudible && (status === 'loading' || !this.wasAudible)) this.setStatus('playing');
-    if (!isAudible && status === 'playing') this.setStatus(isBuffering ? 'loading' : 'paused');
+    if (!isAudible && (status === 'playing' || this.isRebuffering)) {
+      if (!isBuffering) this.setStatus('paused');
+      else if (!this.isRebuffering) this.setStatus('loading');
+      this.isRebuffering = isBuffering;
+    }
     this.wasAudible = isAudible;
 
     if (this.pendingSeekCount === 0 && this.store.getState().status !== 'finished') {
@@ -176,6 +182,7 @@ export class MediaTransport {
 
   private setStatus(status: TransportStatus): void {
     clearTimeout(this.loadingTimeout);
+    this.isRebuffering = false;
     if (status === 'loading') {
       this.loadingTimeout = setTimeout(() => this.failTrack(), LOADING_TIMEOUT_MS);
     }

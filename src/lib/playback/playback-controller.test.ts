@@ -140,6 +140,16 @@ describe('interruptions', () => {
     },
   );
 
+  test('a call during buffering pauses it instead of failing', async () => {
+    await playStop(101);
+    app.device.audioPlayer.emitStatus({ isBuffering: true });
+
+    app.device.audioPlayer.pause();
+    await advanceTime(LOADING_TIMEOUT_MS);
+
+    expect(getStatus()).toBe('paused');
+  });
+
   test('a load that hangs fails after the timeout', async () => {
     app.server.delayMs = 10 * LOADING_TIMEOUT_MS;
     await playStop(101);
