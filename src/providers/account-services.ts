@@ -15,7 +15,7 @@ import { createResourceSyncers, sendQueuedAction } from './account-requests';
 import type { CollectionServices } from './collection-services';
 import type { CoreServices } from './core-services';
 
-export type AccountServices = Awaited<ReturnType<typeof loadAccountServices>>;
+type AccountServices = Awaited<ReturnType<typeof loadAccountServices>>;
 
 export async function loadAccountServices(services: CoreServices & CollectionServices) {
   const { device, apiClient, queryClient, unlocksStore, searchHistoryStore } = services;

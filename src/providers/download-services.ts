@@ -10,7 +10,7 @@ import { loadDownloadsStore } from '@/store/downloads-store';
 import type { CoreServices } from './core-services';
 import type { PlaybackServices } from './playback-services';
 
-export type DownloadServices = Awaited<ReturnType<typeof loadDownloadServices>>;
+type DownloadServices = Awaited<ReturnType<typeof loadDownloadServices>>;
 
 export async function loadDownloadServices(services: CoreServices & PlaybackServices) {
   const { device, mediaLibrary, catalogRepository, playback } = services;

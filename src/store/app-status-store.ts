@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export type AppStatus = {
   isOnline: boolean;
   isForeground: boolean;
-  /** The time to the minute. Screens read it here, so that they change at closing time. */
+  /** Updated periodically and on resume, so that screens that read it change at closing time. */
   nowMs: number;
 };
 

@@ -6,7 +6,7 @@ import { toApiError, UnreachableApiError } from './api-error';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-/** Every call rejects with a RefusedRequestError or an UnreachableApiError. */
+/** A failed call rejects with a RefusedRequestError or an UnreachableApiError. */
 export function createApiClient(device: Pick<Device, 'apiUrl' | 'httpAdapter'>): AxiosInstance {
   const client = create({
     baseURL: device.apiUrl,

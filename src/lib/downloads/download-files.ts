@@ -5,7 +5,7 @@ import type { MediaFile } from '@/lib/media/media-file';
 import type { MediaLibrary } from '@/lib/media/media-library';
 
 export const CONCURRENT_FILE_COUNT = 4;
-export const RETRY_DELAYS_MS = [1000, 2000, 4000];
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
 type Options = {
   mediaLibrary: MediaLibrary;

@@ -33,12 +33,16 @@ export function listFeaturedExhibitions(catalog: CoreCatalog, today: string): Ex
 /** Lists the events that have not ended, in the order in which they start. */
 export function listScheduledEvents({ events }: CoreCatalog, nowMs: number): MuseumEvent[] {
   return events
-    .filter((event) => Date.parse(event.endsAt) > nowMs)
+    .filter((event) => !hasEventEnded(event, nowMs))
     .sort((left, right) => Date.parse(left.startsAt) - Date.parse(right.startsAt));
 }
 
 export function hasEventStarted(event: MuseumEvent, nowMs: number): boolean {
   return Date.parse(event.startsAt) <= nowMs;
+}
+
+export function hasEventEnded(event: MuseumEvent, nowMs: number): boolean {
+  return Date.parse(event.endsAt) <= nowMs;
 }
 
 /** An event that ends at midnight does not reach into the next day. */

@@ -8,7 +8,7 @@ const MS_PER_MINUTE = 60_000;
 
 type MuseumOffsets = Pick<Museum, 'utcOffsetTransitions'>;
 
-/** A date ("2027-01-31") and time ("09:05") on the museum's wall. Both compare as strings. */
+/** A date ("2027-01-31") and time ("09:05") in the museum's time zone. Both compare as strings. */
 export type WallClock = { date: string; time: string };
 
 /** Uses the server's UTC offsets, because Hermes has no dependable time zone support. */

@@ -1,5 +1,6 @@
 import { isArtworkLocked, type Unlock } from '@/lib/artworks/unlocks';
 import { type CatalogIndex, getExhibitionPhase, isTourOnShow } from '@/lib/catalog/catalog-index';
+import { hasEventEnded } from '@/lib/listings/listings';
 import { toWallClock } from '@/lib/museum-time/museum-clock';
 import type { Artwork, Exhibition, MuseumEvent, Outlet, Tour } from '@/types/catalog';
 
@@ -111,7 +112,7 @@ function createVisibilityFilter({ catalog, unlocks, nowMs }: SearchContext) {
       case 'tour':
         return isTourOnShow(catalog, record, today);
       case 'event':
-        return Date.parse(record.endsAt) > nowMs;
+        return !hasEventEnded(record, nowMs);
       case 'outlet':
         return true;
       case 'artwork':
