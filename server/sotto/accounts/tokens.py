@@ -20,7 +20,7 @@ def issue_token(
     token = secrets.token_urlsafe(32)
     session.add(
         AccessToken(
-            token_hash=_hash_token(token),
+            token_hash=hash_token(token),
             user=user,
             is_issued_for_code=is_issued_for_code,
             expires_at=get_utc_now() + lifetime,
@@ -32,7 +32,7 @@ def issue_token(
 def authenticate_token(session: Session, token: str) -> AccessToken:
     access_token = session.scalar(
         select(AccessToken)
-        .where(AccessToken.token_hash == _hash_token(token), AccessToken.expires_at > get_utc_now())
+        .where(AccessToken.token_hash == hash_token(token), AccessToken.expires_at > get_utc_now())
         .options(joinedload(AccessToken.user, innerjoin=True))
     )
     if access_token is None:
@@ -54,7 +54,7 @@ def authenticate_and_lock_user(session: Session, token: str) -> AccessToken:
 
 
 def revoke_token(session: Session, token: str) -> None:
-    session.execute(delete(AccessToken).filter_by(token_hash=_hash_token(token)))
+    session.execute(delete(AccessToken).filter_by(token_hash=hash_token(token)))
 
 
 def revoke_other_tokens(session: Session, access_token: AccessToken) -> None:
@@ -66,5 +66,5 @@ def revoke_other_tokens(session: Session, access_token: AccessToken) -> None:
     )
 
 
-def _hash_token(token: str) -> str:
+def hash_token(token: str) -> str:
     return sha256(token.encode()).hexdigest()

@@ -6,5 +6,5 @@ from sotto.settings import Settings
 
 def create_knowledge_service(settings: Settings) -> KnowledgeService:
     if settings.knowledge_service_url:
-        return ForwardingKnowledgeService(str(settings.knowledge_service_url))
+        return ForwardingKnowledgeService(settings.knowledge_service_url)
     return BuiltInKnowledgeService()

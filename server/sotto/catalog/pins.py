@@ -22,9 +22,9 @@ OWNED_PIN_CATEGORIES = (PinCategory.EXHIBITION, PinCategory.OUTLET)
 def is_pin_shared(session: Session, pin: MapPin, record: object) -> bool:
     """Return whether any record other than `record` uses `pin`."""
     return any(
-        user is not record
+        referrer is not record
         for column in PIN_REFERENCE_COLUMNS
-        for user in session.scalars(select(column.class_).where(column == pin.id).limit(2))
+        for referrer in session.scalars(select(column.class_).where(column == pin.id).limit(2))
     )
 
 

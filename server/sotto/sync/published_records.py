@@ -7,11 +7,10 @@ from typing import Any
 from sqlalchemy import Row, select
 from sqlalchemy.orm import Session, selectinload
 
-from sotto.catalog.enums import PinCategory
 from sotto.catalog.models import Artwork, Event, Exhibition, MapFloor, MapPin, Outlet, Stop, Tour
+from sotto.catalog.pins import STANDALONE_PIN_CATEGORIES
 from sotto.media.models import MediaAsset
 
-ALWAYS_VISIBLE_PIN_CATEGORIES = (PinCategory.FACILITY, PinCategory.VENUE)
 UNUSED_ARTWORK_COLUMNS = {"is_published", "version", "updated_at"}
 
 
@@ -62,7 +61,7 @@ def load_published_records(session: Session) -> PublishedRecords:
         pins=[
             pin
             for pin in session.scalars(select(MapPin))
-            if pin.category in ALWAYS_VISIBLE_PIN_CATEGORIES or pin.id in used_pin_ids
+            if pin.category in STANDALONE_PIN_CATEGORIES or pin.id in used_pin_ids
         ],
         assets_by_id=assets_by_id,
     )

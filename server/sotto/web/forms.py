@@ -13,7 +13,7 @@ FormText = ImmutableMultiDict[str, str]
 # WTForms converts parts of a name to list indices, and fails on long or non-ASCII numbers.
 FIELD_NAME = re.compile(r"[ -~]{1,200}")
 # Control characters other than tab and line feed, and surrogates, which UTF-8 cannot encode.
-# Removing the carriage return also makes lengths agree with the browser's maxlength.
+# Removing the carriage return also makes a line break count as one character.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00-\x08\x0b-\x1f\ud800-\udfff]")
 
 
@@ -39,8 +39,3 @@ async def read_uploaded_file(request: Request) -> UploadFile | None:
 
 FormDependency = Annotated[FormText, Depends(read_form_text)]
 UploadDependency = Annotated[UploadFile | None, Depends(read_uploaded_file)]
-
-
-def strip_text(value: str | None) -> str:
-    """A WTForms filter for text that is stored without its surrounding white space."""
-    return (value or "").strip()

@@ -18,6 +18,7 @@ from sotto.email_addresses import InvalidEmailError
 from sotto.errors import SottoError
 from sotto.passwords import MIN_PASSWORD_LENGTH, InvalidPasswordError
 from sotto.web.rendering import render_page
+from sotto.wording import format_count
 
 FIELD_NAMES_BY_ERROR = {
     InvalidEmailError: "email",
@@ -81,5 +82,4 @@ def describe_error(error: SottoError) -> str:
     if error.retry_after_sec is None:
         return error.message
     minute_count = math.ceil(error.retry_after_sec / 60)
-    unit = "minute" if minute_count == 1 else "minutes"
-    return f"Too many attempts. Try again in {minute_count} {unit}."
+    return f"Too many attempts. Try again in {format_count(minute_count, 'minute')}."

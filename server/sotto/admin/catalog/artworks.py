@@ -7,14 +7,8 @@ from wtforms import BooleanField, Field
 from wtforms.validators import ValidationError
 
 from sotto.accounts.models import Favourite, Unlock
-from sotto.admin.catalog.resource import (
-    PinnedResource,
-    find_usages,
-    list_absent,
-)
-from sotto.admin.context import (
-    RequestContext,
-)
+from sotto.admin.catalog.resource import PinnedResource, find_usages, list_absent
+from sotto.admin.context import RequestContext
 from sotto.admin.fields.form import RecordForm
 from sotto.admin.fields.position import PinField
 from sotto.admin.fields.related import MediaField, ReferenceField, define_alt_text_field
@@ -26,12 +20,7 @@ from sotto.admin.section import Link, NavigationGroup
 from sotto.admin.uploads import UploadKind
 from sotto.catalog.codes import generate_artwork_code
 from sotto.catalog.enums import PinCategory
-from sotto.catalog.models import (
-    LONG_TEXT_LENGTH,
-    Artwork,
-    Exhibition,
-    Stop,
-)
+from sotto.catalog.models import LONG_TEXT_LENGTH, Artwork, Exhibition, Stop
 from sotto.comments.models import Comment, CommentStatus
 from sotto.media.service import create_silhouette
 from sotto.wording import format_count, join_phrases

@@ -12,29 +12,18 @@ from sotto.admin.catalog.resource import (
     find_usages,
     list_absent,
 )
-from sotto.admin.context import (
-    RequestContext,
-    format_date,
-)
+from sotto.admin.context import RequestContext, format_date
 from sotto.admin.fields.form import RecordForm
 from sotto.admin.fields.position import PinField, describe_pin
 from sotto.admin.fields.related import MediaField, define_alt_text_field
-from sotto.admin.fields.scalars import (
-    define_date_field,
-    define_enum_field,
-)
+from sotto.admin.fields.scalars import define_date_field, define_enum_field
 from sotto.admin.fields.text import define_prose_field, define_text_field
 from sotto.admin.records.resource import ListFilter, Row
 from sotto.admin.records.routes import build_resource_section
 from sotto.admin.section import AttentionItem, Link, NavigationGroup
 from sotto.admin.uploads import UploadKind
 from sotto.catalog.enums import ExhibitionKind, PinCategory, TourCategory
-from sotto.catalog.models import (
-    Artwork,
-    Exhibition,
-    Stop,
-    Tour,
-)
+from sotto.catalog.models import Artwork, Exhibition, Stop, Tour
 
 KIND_LABELS = {
     ExhibitionKind.SPECIAL: "Special exhibition",

@@ -20,10 +20,7 @@ from sotto.admin.records.editing import RecordEditor
 from sotto.admin.records.resource import Resource
 from sotto.admin.section import AttentionItem, Link, NavigationEntry, NavigationGroup, Section
 from sotto.admin.uploads import UploadKind
-from sotto.catalog.models import (
-    LONG_TEXT_LENGTH,
-    Museum,
-)
+from sotto.catalog.models import LONG_TEXT_LENGTH, Museum
 from sotto.web.forms import FormDependency
 
 MAX_HOURS_EXCEPTIONS = 100

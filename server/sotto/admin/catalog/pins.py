@@ -3,29 +3,15 @@ from collections.abc import Mapping
 from sqlalchemy import Select, func, select
 from wtforms import SelectField
 
-from sotto.admin.catalog.resource import (
-    find_usages,
-)
-from sotto.admin.context import (
-    RequestContext,
-)
+from sotto.admin.catalog.resource import find_usages
+from sotto.admin.context import RequestContext
 from sotto.admin.fields.form import RecordForm
-from sotto.admin.fields.position import (
-    PositionForm,
-    get_wing_names,
-)
+from sotto.admin.fields.position import PositionForm, get_wing_names
 from sotto.admin.records.resource import ListFilter, Resource, Row
 from sotto.admin.records.routes import build_resource_section
 from sotto.admin.section import Link, NavigationGroup
-from sotto.catalog.enums import (
-    FacilityType,
-    PinCategory,
-    Wing,
-)
-from sotto.catalog.models import (
-    MapFloor,
-    MapPin,
-)
+from sotto.catalog.enums import FacilityType, PinCategory, Wing
+from sotto.catalog.models import MapFloor, MapPin
 from sotto.catalog.pins import PIN_REFERENCE_COLUMNS, STANDALONE_PIN_CATEGORIES
 
 FACILITY_LABELS = {FacilityType.TOILET: "Toilets", FacilityType.LIFT: "Lift"}

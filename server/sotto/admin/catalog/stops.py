@@ -6,21 +6,13 @@ from sqlalchemy.orm.attributes import set_committed_value
 from wtforms import Field
 from wtforms.validators import DataRequired, ValidationError
 
-from sotto.admin.catalog.resource import (
-    PinnedResource,
-    build_attention_item,
-    list_absent,
-)
-from sotto.admin.context import (
-    RequestContext,
-)
+from sotto.admin.catalog.resource import PinnedResource, build_attention_item, list_absent
+from sotto.admin.context import RequestContext
 from sotto.admin.fields.form import RecordForm
 from sotto.admin.fields.position import PinField, describe_pin
 from sotto.admin.fields.quiz import QuizForm
 from sotto.admin.fields.related import MediaField, ReferenceField, define_alt_text_field
-from sotto.admin.fields.scalars import (
-    define_integer_field,
-)
+from sotto.admin.fields.scalars import define_integer_field
 from sotto.admin.fields.text import define_prose_field, define_text_field
 from sotto.admin.fields.values import ValueField
 from sotto.admin.records.resource import ListFilter, Row
@@ -28,11 +20,7 @@ from sotto.admin.records.routes import build_resource_section
 from sotto.admin.section import AttentionItem, Link, NavigationGroup
 from sotto.admin.uploads import UploadKind
 from sotto.catalog.enums import PinCategory
-from sotto.catalog.models import (
-    Artwork,
-    Stop,
-    Tour,
-)
+from sotto.catalog.models import Artwork, Stop, Tour
 from sotto.media.models import MediaAsset
 
 # The app's keypad takes up to five digits.

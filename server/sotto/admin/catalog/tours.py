@@ -3,19 +3,12 @@ from collections.abc import Mapping
 from sqlalchemy import Select, and_, not_, or_, select
 from sqlalchemy.orm import joinedload, selectinload
 
-from sotto.admin.catalog.resource import (
-    build_attention_item,
-    list_absent,
-)
+from sotto.admin.catalog.resource import build_attention_item, list_absent
 from sotto.admin.catalog.stops import stop_resource
-from sotto.admin.context import (
-    RequestContext,
-)
+from sotto.admin.context import RequestContext
 from sotto.admin.fields.form import RecordForm
 from sotto.admin.fields.related import MediaField, ReferenceField, define_alt_text_field
-from sotto.admin.fields.scalars import (
-    define_enum_field,
-)
+from sotto.admin.fields.scalars import define_enum_field
 from sotto.admin.fields.stop_order import StopOrderField
 from sotto.admin.fields.text import define_prose_field, define_text_field
 from sotto.admin.records.resource import ListFilter, Resource, Row
@@ -23,11 +16,7 @@ from sotto.admin.records.routes import build_resource_section
 from sotto.admin.section import AttentionItem, NavigationGroup
 from sotto.admin.uploads import UploadKind
 from sotto.catalog.enums import ExhibitionKind, TourCategory
-from sotto.catalog.models import (
-    Exhibition,
-    Stop,
-    Tour,
-)
+from sotto.catalog.models import Exhibition, Stop, Tour
 from sotto.wording import format_count
 
 CATEGORY_LABELS = {

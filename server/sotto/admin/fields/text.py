@@ -5,7 +5,6 @@ from wtforms.validators import DataRequired, ValidationError
 
 from sotto.catalog.models import MAX_PROSE_LENGTH, SHORT_TEXT_LENGTH
 from sotto.email_addresses import InvalidEmailError, normalize_email
-from sotto.web.forms import strip_text
 
 Validator = Callable[[Form, Field], None]
 
@@ -22,21 +21,21 @@ def define_text_field(
 ) -> Field:
     """Define a field of trimmed text. With `is_nullable`, empty text becomes None."""
 
-    # WTForms' Length sets maxlength, with which a browser cuts pasted text without a word.
+    # WTForms' Length sets maxlength, with which a browser silently truncates pasted text.
     def validate_length(form: Form, field: Field) -> None:
         length = len(field.data or "")
         if length > max_length:
             raise ValidationError(f"Use at most {max_length:,} characters. This has {length:,}.")
 
-    def clean_text(value: str | None) -> str | None:
-        return strip_text(value) or (None if is_nullable else "")
+    def trim_text(value: str | None) -> str | None:
+        return (value or "").strip() or (None if is_nullable else "")
 
     required_validators = [DataRequired("Fill in this field.")] if is_required else []
     field_class = TextAreaField if row_count > 1 else StringField
     return field_class(
         label,
         [*required_validators, validate_length, *validators],
-        filters=[clean_text],
+        filters=[trim_text],
         description=description,
         render_kw={"rows": row_count} if row_count > 1 else None,
     )

@@ -11,8 +11,8 @@ from sotto.admin.context import RequestContext, format_date
 from sotto.admin.fields.form import RecordForm
 from sotto.admin.fields.text import define_text_field
 from sotto.admin.records.resource import ListFilter, Resource, Row
-from sotto.admin.records.routes import build_resource_router
-from sotto.admin.section import NavigationEntry, NavigationGroup, Section
+from sotto.admin.records.routes import build_resource_section
+from sotto.admin.section import NavigationGroup
 from sotto.email_addresses import InvalidEmailError, normalize_email
 
 EXPIRY_YEARS = range(1900, 2200)
@@ -99,8 +99,4 @@ class MembershipResource(Resource[Membership]):
         }
 
 
-resource = MembershipResource()
-section = Section(
-    build_resource_router(resource),
-    [NavigationEntry(resource.plural_name, resource.url, resource.icon, NavigationGroup.VISITORS)],
-)
+section = build_resource_section(MembershipResource(), NavigationGroup.VISITORS)

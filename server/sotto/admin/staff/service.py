@@ -2,11 +2,11 @@
 
 import secrets
 from datetime import timedelta
-from hashlib import sha256
 
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
+from sotto.accounts.tokens import hash_token
 from sotto.admin.models import StaffAccount, StaffSession
 from sotto.email_addresses import normalize_email
 from sotto.orm import get_utc_now
@@ -38,14 +38,14 @@ def start_session(session: Session, account: StaffAccount) -> str:
     """Return the token of a new session. Only its hash is stored."""
     token = secrets.token_urlsafe()
     expires_at = get_utc_now() + SESSION_IDLE_TIMEOUT
-    session.add(StaffSession(token_hash=_hash_token(token), account=account, expires_at=expires_at))
+    session.add(StaffSession(token_hash=hash_token(token), account=account, expires_at=expires_at))
     return token
 
 
 def resume_session(session: Session, token: str) -> StaffAccount | None:
     """Return the account of `token` and postpone its timeout, or None if it is not valid."""
     staff_session = session.get(
-        StaffSession, _hash_token(token), with_for_update={"of": StaffSession}
+        StaffSession, hash_token(token), with_for_update={"of": StaffSession}
     )
     if staff_session is None:
         return None
@@ -57,8 +57,4 @@ def resume_session(session: Session, token: str) -> StaffAccount | None:
 
 
 def end_session(session: Session, token: str) -> None:
-    session.execute(delete(StaffSession).filter_by(token_hash=_hash_token(token)))
-
-
-def _hash_token(token: str) -> str:
-    return sha256(token.encode()).hexdigest()
+    session.execute(delete(StaffSession).filter_by(token_hash=hash_token(token)))

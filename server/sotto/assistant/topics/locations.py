@@ -114,10 +114,10 @@ def _answer_facility(
     shown_pins = pins_on_level or pins
     levels = list(dict.fromkeys(str(pin.level) for pin in shown_pins))
     floors = f"{'Floor' if len(levels) == 1 else 'Floors'} {join_phrases(levels)}"
-    first_floor_pins = [pin for pin in shown_pins if pin.level == shown_pins[0].level]
-    wings = join_phrases(list(dict.fromkeys(f"Wing {pin.wing}" for pin in first_floor_pins)))
+    lowest_level_pins = [pin for pin in shown_pins if pin.level == shown_pins[0].level]
+    wings = join_phrases(list(dict.fromkeys(f"Wing {pin.wing}" for pin in lowest_level_pins)))
     text = f"There are {kind}s on {floors}" + (f", in {wings}." if len(levels) == 1 else ".")
-    return build_answer(text, *(build_link(LinkedScreen.PIN, pin.id) for pin in first_floor_pins))
+    return build_answer(text, *(build_link(LinkedScreen.PIN, pin.id) for pin in lowest_level_pins))
 
 
 def _list_room_pins(content: VisibleContent) -> list[MapPin]:
