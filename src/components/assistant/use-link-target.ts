@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 
 import type { IconName } from '@/components/ui/icon';
-import { useMuseumDate } from '@/hooks/use-app-status';
+import { useMuseumDate, useNowMs } from '@/hooks/use-app-status';
 import { useArtworkIndex, useCatalog } from '@/hooks/use-catalog';
 import { assistantStrings } from '@/i18n/assistant';
 import { commonStrings } from '@/i18n/common';
@@ -9,6 +9,7 @@ import { tourStrings } from '@/i18n/tours';
 import type { ScreenLink } from '@/lib/assistant/chat-state';
 import { getExhibitionPhase, isTourOnShow } from '@/lib/catalog/catalog-index';
 import { joinDetails } from '@/lib/format/format-quantities';
+import { hasEventEnded } from '@/lib/listings/listings';
 import { formatDate, toWallClock } from '@/lib/museum-time/museum-clock';
 import type { ImageFields } from '@/types/catalog';
 
@@ -30,6 +31,7 @@ export function useLinkTarget(link: ScreenLink): LinkTarget | undefined {
   const catalog = useCatalog();
   const artworkIndex = useArtworkIndex();
   const today = useMuseumDate();
+  const nowMs = useNowMs();
   const id = link.id ?? '';
 
   switch (link.screen) {
@@ -41,7 +43,7 @@ export function useLinkTarget(link: ScreenLink): LinkTarget | undefined {
     }
     case 'event': {
       const event = catalog.eventsById.get(id);
-      if (!event) return undefined;
+      if (!event || hasEventEnded(event, nowMs)) return undefined;
       const { date, time } = toWallClock(event.startsAt, catalog.museum);
       const details = joinDetails(formatDate(date, 'EEE d MMM'), time);
       return { title: event.title, details, image: event, href: `/event/${id}` };

@@ -1,12 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Device } from '@/device/device';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/api-client';
+import { sleep } from '@/lib/async/sleep';
 import type { CatalogRepository } from '@/lib/catalog/catalog-repository';
 
 import { findArtworkByCode } from './artwork-code';
 import { addUnlocks, isArtworkLocked, type UnlocksState } from './unlocks';
 
-/** "unverified": the code is not in the cached index, and the sync failed. */
+/** "unverified": the code is not in the cached index, and the sync failed or is too slow. */
 export type CodeFailure = 'notFound' | 'unverified';
 
 export type CodeResult =
@@ -35,12 +37,13 @@ export async function redeemCode(
   await catalogRepository.loadStoredArtworks();
   let artwork = findArtwork();
   if (!artwork) {
-    await catalogRepository.syncCatalog();
+    // A sync may take far longer than a visitor waits in front of a label.
+    await Promise.race([catalogRepository.syncCatalog(), sleep(REQUEST_TIMEOUT_MS)]);
     artwork = findArtwork();
   }
   if (!artwork) {
-    const { syncFailure } = catalogRepository.store.getState();
-    return { outcome: 'failed', failure: syncFailure ? 'unverified' : 'notFound' };
+    const { isSyncing, syncFailure } = catalogRepository.store.getState();
+    return { outcome: 'failed', failure: isSyncing || syncFailure ? 'unverified' : 'notFound' };
   }
 
   const wasLocked = isArtworkLocked(artwork, unlocksStore.getState().unlocks);

@@ -77,7 +77,7 @@ class MembershipResource(Resource[Membership]):
         return record.email or "No email (account deleted)"
 
     def select_records(self) -> Select[Membership]:
-        return select(Membership).order_by(Membership.email)
+        return select(Membership).order_by(Membership.email, Membership.id)
 
     def build_record(self, context: RequestContext) -> Membership:
         return Membership(tier=MembershipTier.FRIEND)

@@ -66,8 +66,9 @@ def sign_in(
         form.form_errors.append("That email or password is not right.")
         return _render_sign_in(request, form, HTTPStatus.UNPROCESSABLE_ENTITY)
 
+    # A success is not counted, and does not erase anyone's failed guesses.
     for limit, subject in subjects_by_limit.items():
-        limit.reset_attempts(database, subject)
+        limit.refund_attempt(database, subject)
     # Clearing also replaces the CSRF token that was issued before signing in.
     request.session.clear()
     request.session[SESSION_TOKEN_KEY] = service.start_session(session, account)
