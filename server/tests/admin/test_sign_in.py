@@ -51,6 +51,15 @@ def test_repeated_failures_block_even_the_right_password(guest_client):
     assert "Too many attempts" in response.text
 
 
+def test_success_does_not_erase_failed_guesses(guest_client):
+    for _ in range(EMAIL_AND_ADDRESS_LIMIT.max_attempts - 1):
+        guest_client.sign_in(password="wrong")
+    assert guest_client.sign_in().status_code == 200
+    guest_client.sign_in(password="wrong")
+
+    assert guest_client.sign_in().status_code == 429
+
+
 def test_session_cookie_is_secure_and_hidden_from_scripts(guest_client):
     response = guest_client.submit("/admin/sign-in", CREDENTIALS, follow_redirects=False)
 
