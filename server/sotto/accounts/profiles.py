@@ -1,13 +1,13 @@
 import re
 import unicodedata
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from sotto.accounts.errors import DisplayNameLengthError, DisplayNameNotAllowedError
 from sotto.accounts.models import MAX_DISPLAY_NAME_LENGTH, Membership, MembershipTier, User
 from sotto.accounts.schemas import MembershipDetails, Profile
-from sotto.comments.models import Comment
+from sotto.comments.deletion import delete_user_content
 from sotto.comments.word_filter import contains_filtered_word
 from sotto.user_text import clean_line
 
@@ -48,9 +48,8 @@ def rename_user(session: Session, user: User, display_name: str) -> None:
 
 
 def delete_user(session: Session, user: User, *, should_delete_comments: bool) -> None:
-    """Delete the account. Foreign keys delete its records and anonymise its comments."""
-    if should_delete_comments:
-        session.execute(delete(Comment).filter_by(user_id=user.id))
+    """Delete the account. Foreign keys delete its other records and anonymise its comments."""
+    delete_user_content(session, user, should_delete_comments=should_delete_comments)
     session.execute(
         update(Membership)
         .filter_by(email=user.email)
