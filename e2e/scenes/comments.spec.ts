@@ -53,7 +53,7 @@ defineScene('comments-loading', async (phone) => {
 
 defineScene('comments-empty', async (phone) => {
   await interceptComments(phone, 'GET', (route) =>
-    route.fulfill({ json: { comments: [], totalCount: 0, nextCursor: null } }),
+    route.fulfill({ json: { comments: [], nextCursor: null } }),
   );
   await phone.openApp(ARTWORK_PATH);
   await scrollToComments(phone, phone.findText(/^No comments yet/));

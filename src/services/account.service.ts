@@ -60,6 +60,6 @@ export async function mergeSearchHistory(
   token: string,
   body: Schemas['SearchHistory'],
 ) {
-  return (await client.put<Schemas['SearchHistory']>('/search-history', body, authorize(token)))
+  return (await client.put<Schemas['SearchEntryList']>('/search-history', body, authorize(token)))
     .data;
 }

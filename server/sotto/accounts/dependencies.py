@@ -35,11 +35,21 @@ def get_optional_user(credentials: BearerCredentials, session: SessionDependency
     return get_current_user(credentials.credentials, session) if credentials else None
 
 
-async def get_sign_in_service(request: Request, database: DatabaseDependency) -> SignInService:
+async def get_secret_key(request: Request) -> str:
+    secret_key: str = request.app.state.settings.secret_key
+    return secret_key
+
+
+SecretKey = Annotated[str, Depends(get_secret_key)]
+
+
+async def get_sign_in_service(
+    request: Request, database: DatabaseDependency, secret_key: SecretKey
+) -> SignInService:
     return SignInService(
         database,
         mailer=request.app.state.mailer,
-        secret_key=request.app.state.settings.secret_key,
+        secret_key=secret_key,
         client_address=request.client.host if request.client else "",
     )
 

@@ -123,11 +123,13 @@ class Unlock(UserRecord):
 
 
 class SearchEntry(UserRecord):
-    """The latest change to one query. A deletion stays, so that an older entry cannot undo it."""
+    """The latest change to one query.
+
+    A deletion keeps the row without `query`, so that an older entry cannot undo it.
+    """
 
     __tablename__ = "search_entries"
 
     query_hash: Mapped[str] = mapped_column(define_exact_string(), primary_key=True)
-    query: Mapped[str] = mapped_column(String(MAX_SEARCH_QUERY_LENGTH))
-    is_deleted: Mapped[bool]
+    query: Mapped[str | None] = mapped_column(String(MAX_SEARCH_QUERY_LENGTH))
     changed_at: Mapped[datetime]

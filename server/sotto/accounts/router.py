@@ -13,6 +13,7 @@ from sotto.accounts.dependencies import (
     BearerToken,
     CurrentUser,
     LockedUser,
+    SecretKey,
     SignInServiceDependency,
 )
 from sotto.accounts.search_history import merge_search_history
@@ -136,11 +137,11 @@ def merge_unlocks(
 
 @router.put("/search-history")
 def sync_search_history(
-    body: schemas.SearchHistory, user: LockedUser, session: SessionDependency
-) -> schemas.SearchHistory:
-    """Merge the device's history, and return the newest 20 entries and 400 deletions.
+    body: schemas.SearchHistory, user: LockedUser, session: SessionDependency, secret_key: SecretKey
+) -> schemas.SearchEntryList:
+    """Merge the device's history, and list the newest 20 entries, which replace the device's.
 
     Queries are compared in lower case. The latest change to a query wins; a deletion wins a tie.
     Empty queries and those above 200 code points are skipped.
     """
-    return merge_search_history(session, user, body)
+    return schemas.SearchEntryList(entries=merge_search_history(session, user, body, secret_key))

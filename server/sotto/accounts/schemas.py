@@ -119,3 +119,7 @@ class SearchHistoryDeletion(ApiModel):
 class SearchHistory(ApiModel):
     entries: Annotated[list[SearchHistoryEntry], Field(max_length=MAX_BATCH_ITEM_COUNT)]
     deletions: Annotated[list[SearchHistoryDeletion], Field(max_length=MAX_BATCH_ITEM_COUNT)]
+
+
+class SearchEntryList(ApiModel):
+    entries: list[SearchHistoryEntry]

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 from sqlalchemy.orm import Session, joinedload
 
 from sotto.accounts.models import User
@@ -18,7 +18,6 @@ def load_comment_page(
     session: Session, artwork_id: str, reader: User | None, cursor: str | None
 ) -> CommentPage:
     conditions = [Comment.artwork_id == artwork_id, _build_visibility_condition(reader)]
-    total_count = session.execute(select(func.count(Comment.id)).where(*conditions)).scalar_one()
     if cursor:
         conditions.append(_build_cursor_condition(cursor))
     comments = session.scalars(
@@ -31,7 +30,6 @@ def load_comment_page(
     page = comments[:PAGE_SIZE]
     return CommentPage(
         comments=[ArtworkComment.model_validate(comment) for comment in page],
-        total_count=total_count,
         next_cursor=_encode_cursor(page[-1]) if len(comments) > PAGE_SIZE else None,
     )
 

@@ -25,7 +25,6 @@ class ArtworkComment(ApiModel):
 
 class CommentPage(ApiModel):
     comments: list[ArtworkComment]
-    total_count: int
     next_cursor: str | None
 
 

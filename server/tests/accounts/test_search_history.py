@@ -1,3 +1,6 @@
+from sqlalchemy import select
+
+from sotto.accounts.models import SearchEntry
 from tests.visitors import format_minute
 
 
@@ -52,12 +55,32 @@ def test_deletion_wins_a_tie(ana):
     assert sync_history(ana, {"sails": 1}, deletions={"sails": 1}) == []
 
 
-def test_deletions_reach_the_other_device(ana):
+def test_deletion_applies_to_every_spelling(ana):
+    sync_history(ana, deletions={" Red  Sails": 2})
+
+    assert sync_history(ana, {"red sails": 1}) == []
+
+
+def test_text_of_a_deleted_search_is_not_stored(session, ana):
+    sync_history(ana, {"sails": 1})
+
     sync_history(ana, deletions={"sails": 2})
 
-    response = ana.call("PUT", "/search-history", {"entries": [], "deletions": []})
+    assert session.scalars(select(SearchEntry.query)).all() == [None]
 
-    assert response.json()["deletions"] == [{"query": "sails", "deletedAt": format_minute(2)}]
+
+def test_same_search_has_another_hash_in_each_account(session, ana, ben):
+    sync_history(ana, deletions={"sails": 1})
+    sync_history(ben, deletions={"sails": 1})
+
+    assert len(set(session.scalars(select(SearchEntry.query_hash)))) == 2
+
+
+def test_search_can_be_deleted_after_the_secret_key_changes(app, settings, ana):
+    sync_history(ana, {"sails": 1, "cat": 2})
+    app.state.settings = settings.model_copy(update={"secret_key": "another key"})
+
+    assert sync_history(ana, deletions={"sails": 3}) == ["cat"]
 
 
 def test_empty_or_overlong_query_does_not_fail_the_batch(ana):

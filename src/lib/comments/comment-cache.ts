@@ -25,7 +25,6 @@ export function addCachedComment(
     const pages = data.pages.map((page, index) => ({
       ...page,
       comments: index === 0 ? [comment, ...page.comments] : page.comments,
-      totalCount: page.totalCount + 1,
     }));
     return { ...data, pages };
   });
@@ -41,11 +40,9 @@ export function removeCachedComments(
   const queryKey = userQueryKeys.allComments(userId);
   queryClient.setQueriesData<CommentPages>({ queryKey }, (data) => {
     if (!data) return data;
-    const removedCount = listComments(data).filter(isRemoved).length;
     const pages = data.pages.map((page) => ({
       ...page,
       comments: page.comments.filter((comment) => !isRemoved(comment)),
-      totalCount: page.totalCount - removedCount,
     }));
     return { ...data, pages };
   });
