@@ -1,11 +1,15 @@
+import { shallow } from 'zustand/shallow';
+
 import type { Unsubscribe } from '@/device/subscription';
 import { DownloadManager } from '@/lib/downloads/download-manager';
+import { findStoredFloor } from '@/lib/map/stored-floors';
 import {
   CatalogImagePrefetcher,
   listCatalogImageFiles,
 } from '@/lib/media/catalog-image-prefetcher';
-import { listTourFiles } from '@/lib/media/media-file';
+import { getFloorFile, listTourFiles } from '@/lib/media/media-file';
 import { loadDownloadsStore } from '@/store/downloads-store';
+import { loadStoredFloorsStore } from '@/store/stored-floors-store';
 
 import type { CoreServices } from './core-services';
 import type { PlaybackServices } from './playback-services';
@@ -14,7 +18,10 @@ type DownloadServices = Awaited<ReturnType<typeof loadDownloadServices>>;
 
 export async function loadDownloadServices(services: CoreServices & PlaybackServices) {
   const { device, mediaLibrary, catalogRepository, playback } = services;
-  const downloadsStore = await loadDownloadsStore(device);
+  const [downloadsStore, storedFloorsStore] = await Promise.all([
+    loadDownloadsStore(device),
+    loadStoredFloorsStore(device),
+  ]);
   const downloadManager = new DownloadManager({
     store: downloadsStore,
     mediaLibrary,
@@ -30,20 +37,40 @@ export async function loadDownloadServices(services: CoreServices & PlaybackServ
     mediaLibrary
       .deleteFilesExcept([
         ...listCatalogImageFiles(catalog, artworkIndex),
+        ...storedFloorsStore.getState().floors.map(getFloorFile),
         ...downloadManager.listRetainedFiles(),
         ...(nowPlaying ? listTourFiles(nowPlaying) : []),
       ])
       .catch(device.reportError);
   }
 
-  return { downloadsStore, downloadManager, deleteUnusedMedia };
+  /** Releases a replaced floor image only once its successor is stored. */
+  function updateStoredFloors(): void {
+    const { catalog } = catalogRepository.store.getState();
+    if (!catalog) return;
+    const previousFloors = storedFloorsStore.getState().floors;
+    const floors = catalog.mapFloors.flatMap(
+      (floor) => findStoredFloor(floor, previousFloors, mediaLibrary) ?? [],
+    );
+    if (shallow(floors, previousFloors)) return;
+    storedFloorsStore.setState({ floors });
+    deleteUnusedMedia();
+  }
+
+  return {
+    downloadsStore,
+    storedFloorsStore,
+    downloadManager,
+    deleteUnusedMedia,
+    updateStoredFloors,
+  };
 }
 
 export function startDownloadServices(
   services: CoreServices & PlaybackServices & DownloadServices,
 ): Unsubscribe[] {
-  const { catalogRepository, mediaLibrary, playback, downloadManager, deleteUnusedMedia } =
-    services;
+  const { catalogRepository, mediaLibrary, playback, downloadManager } = services;
+  const { deleteUnusedMedia, updateStoredFloors } = services;
   const imagePrefetcher = new CatalogImagePrefetcher(mediaLibrary);
   downloadManager.resumeDownloads();
   return [
@@ -52,10 +79,12 @@ export function startDownloadServices(
         const didSync = previous.isSyncing && !isSyncing && !syncFailure;
         if (!catalog || !didSync) return;
         downloadManager.updateDownloads(catalog);
+        updateStoredFloors();
         deleteUnusedMedia();
         imagePrefetcher.prefetchFiles(listCatalogImageFiles(catalog, artworkIndex));
       },
     ),
+    mediaLibrary.store.subscribe(updateStoredFloors),
     // On weak Wi-Fi, a visitor who is waiting for sound needs all of the bandwidth.
     playback.transport.store.subscribe(({ status }) =>
       status === 'loading' ? imagePrefetcher.pause() : imagePrefetcher.resume(),

@@ -13,7 +13,6 @@ import { getFloorCorners, toLngLat } from '@/lib/map/floor-geometry';
 import { isFacility, listDistinctPinFeatures, type MapFeature } from '@/lib/map/map-features';
 import { radii, sizes, spacing } from '@/theme/metrics';
 import { createStylesHook, useTheme } from '@/theme/use-theme';
-import type { MapFloor } from '@/types/catalog';
 
 import { FeatureShortcuts } from './feature-shortcuts';
 import { PinMarker } from './pin-marker';
@@ -30,14 +29,14 @@ const MIN_VISIBLE_HEIGHT = 2 * CHIP_ROW_HEIGHT;
 const MIN_HEIGHT_WITH_WING_FILTER = 250;
 
 type Props = {
-  floor: MapFloor;
   image: FloorImageState;
   size: { width: number; height: number };
   selection: MapSelection;
   nextStopFeature: MapFeature | undefined;
 };
 
-export function FloorPlan({ floor, image, size, selection, nextStopFeature }: Props) {
+export function FloorPlan({ image, size, selection, nextStopFeature }: Props) {
+  const { floor } = image;
   const { wing, visibleFeatures, selectedFeature, selectFeature } = selection;
   const { floorMap } = useServices().device;
   const { colors } = useTheme();

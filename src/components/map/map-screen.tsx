@@ -76,7 +76,6 @@ function FloorScreen({ floor, features, selection }: FloorScreenProps) {
     return (
       size && (
         <FloorPlan
-          floor={floor}
           image={image}
           size={size}
           selection={selection}
