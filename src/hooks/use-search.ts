@@ -12,9 +12,14 @@ import { useServices } from './use-services';
 
 const NO_ARTWORKS: Artwork[] = [];
 
-export type SearchResults = { query: string; groups: SearchGroup[] };
+export type SearchResults = {
+  query: string;
+  groups: SearchGroup[];
+  /** False while the artworks are being indexed, so that more of them may match. */
+  isComplete: boolean;
+};
 
-/** Returns the last completed search, which may be for an earlier `query`, or null before one. */
+/** Returns the latest results, which may be for an earlier `query`, or null before the first. */
 export function useSearchResults(query: string): SearchResults | null {
   const { catalogSearch, device } = useServices();
   const catalog = useCatalog();
@@ -26,12 +31,18 @@ export function useSearchResults(query: string): SearchResults | null {
   useEffect(() => {
     const abortController = new AbortController();
     const { signal } = abortController;
-    catalogSearch
-      .search(query, { catalog, artworks, unlocks, nowMs }, signal)
-      .then((groups) => {
-        if (!signal.aborted) setResults({ query, groups });
-      })
-      .catch(device.reportError);
+    const context = { catalog, artworks, unlocks, nowMs };
+
+    async function runSearch(): Promise<void> {
+      if (!catalogSearch.hasIndex(artworks)) {
+        const groups = await catalogSearch.searchCandidates(query, context, signal);
+        if (!signal.aborted) setResults({ query, groups, isComplete: false });
+      }
+      const groups = await catalogSearch.search(query, context, signal);
+      if (!signal.aborted) setResults({ query, groups, isComplete: true });
+    }
+
+    runSearch().catch(device.reportError);
     return () => abortController.abort();
   }, [catalogSearch, device, query, catalog, artworks, unlocks, nowMs]);
 

@@ -28,7 +28,8 @@ export function SearchResultList({ query, onOpenResult, onBrowse }: Props) {
   const [expandedKinds, setExpandedKinds] = useState<SearchKind[]>([]);
   const groups = results?.groups ?? [];
   const totalCount = groups.reduce((sum, group) => sum + group.totalCount, 0);
-  useAnnouncement(results && searchStrings.resultCount(totalCount));
+  const isComplete = results?.isComplete ?? false;
+  useAnnouncement(isComplete ? searchStrings.resultCount(totalCount) : null);
 
   const listRef = useRef<SectionList<SearchRecord, Section>>(null);
   useEffect(() => {
@@ -42,7 +43,7 @@ export function SearchResultList({ query, onOpenResult, onBrowse }: Props) {
     return { key: group.kind, group, data };
   });
 
-  const emptyState = results ? (
+  const emptyState = results?.isComplete ? (
     <EmptyState
       icon="search-outline"
       title={searchStrings.noResults(results.query)}
@@ -53,6 +54,11 @@ export function SearchResultList({ query, onOpenResult, onBrowse }: Props) {
     <ResultsSkeleton />
   );
 
+  function renderFooter() {
+    if (!hasArtworkIndex) return <ArtworkIndexFallback shape="grid" />;
+    return !isComplete && groups.length > 0 ? <ResultsSkeleton /> : undefined;
+  }
+
   return (
     <SectionList
       ref={listRef}
@@ -61,9 +67,11 @@ export function SearchResultList({ query, onOpenResult, onBrowse }: Props) {
       renderItem={({ item }) => <SearchResultRow result={item} onOpen={onOpenResult} />}
       renderSectionHeader={({ section: { group } }) => (
         <SectionHeader title={searchStrings.groups[group.kind]}>
-          <Text variant="small" tone="secondaryText">
-            {searchStrings.count(group.totalCount)}
-          </Text>
+          {isComplete && (
+            <Text variant="small" tone="secondaryText">
+              {searchStrings.count(group.totalCount)}
+            </Text>
+          )}
         </SectionHeader>
       )}
       renderSectionFooter={({ section: { group, data } }) => (
@@ -74,7 +82,7 @@ export function SearchResultList({ query, onOpenResult, onBrowse }: Props) {
         />
       )}
       ListEmptyComponent={hasArtworkIndex ? emptyState : undefined}
-      ListFooterComponent={hasArtworkIndex ? undefined : <ArtworkIndexFallback shape="grid" />}
+      ListFooterComponent={renderFooter()}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
       windowSize={5}

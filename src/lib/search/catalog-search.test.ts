@@ -5,13 +5,16 @@ import type { Artwork, Catalog } from '@/types/catalog';
 import { buildCatalog, NOW } from '@tests/fixtures/catalog';
 import { buildArtwork, buildEvent } from '@tests/fixtures/records';
 
-import { CatalogSearch, type SearchGroup } from './catalog-search';
+import { CatalogSearch, type SearchContext, type SearchGroup } from './catalog-search';
 import { MAX_RESULT_COUNT } from './search-index';
 
-function searchCatalog(text: string, overrides: Partial<Catalog> = {}): Promise<SearchGroup[]> {
+function buildContext(overrides: Partial<Catalog> = {}): SearchContext {
   const { artworks, ...core } = buildCatalog(overrides);
-  const context = { catalog: buildCatalogIndex(core), artworks, unlocks: [], nowMs: NOW.getTime() };
-  return new CatalogSearch().search(text, context);
+  return { catalog: buildCatalogIndex(core), artworks, unlocks: [], nowMs: NOW.getTime() };
+}
+
+function searchCatalog(text: string, overrides: Partial<Catalog> = {}): Promise<SearchGroup[]> {
+  return new CatalogSearch().search(text, buildContext(overrides));
 }
 
 /** Each artwork's id is its index in `fieldsList`. */
@@ -80,6 +83,34 @@ describe('matching', () => {
       }),
       { seed: 1, numRuns: 50 },
     );
+  });
+});
+
+describe('searchCandidates', () => {
+  async function listCandidateIds(text: string, context: SearchContext): Promise<string[]> {
+    const groups = await new CatalogSearch().searchCandidates(text, context);
+    return groups.flatMap(({ items }) => items.map(({ record }) => record.id));
+  }
+
+  test.each<[string, Partial<Artwork>]>([
+    ['the red sai', { title: 'Red Sails' }],
+    ["o'keeffe iris", { title: 'Iris', artist: 'Georgia O’Keeffe' }],
+    ['cezanne etching', { artist: 'Paul Cézanne', medium: 'Etching' }],
+    ['p 1-95', { accessionNumber: 'P.1.95' }],
+  ])('finds "%s" at the end of the collection', async (text, fields) => {
+    const template = buildArtwork({ id: '', title: 'Untitled' });
+    const artworks = Array.from({ length: 500 }, (_, index) => ({ ...template, id: `${index}` }));
+    artworks.push({ ...template, id: 'last', ...fields });
+
+    expect(await listCandidateIds(text, buildContext({ artworks }))).toEqual(['last']);
+  });
+
+  test('finds listings', async () => {
+    expect(await listCandidateIds('woven', buildContext())).toEqual(['woven']);
+  });
+
+  test('omits a locked work', async () => {
+    expect(await listCandidateIds('harbourmaster', buildContext())).toEqual([]);
   });
 });
 

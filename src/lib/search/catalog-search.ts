@@ -4,6 +4,7 @@ import { hasEventEnded } from '@/lib/listings/listings';
 import { toWallClock } from '@/lib/museum-time/museum-clock';
 import type { Artwork, Exhibition, MuseumEvent, Outlet, Tour } from '@/types/catalog';
 
+import { listCandidateArtworks } from './candidate-artworks';
 import { type SearchDocument, SearchIndex, type SearchMatches } from './search-index';
 import type { MatchMode } from './search-query';
 
@@ -29,10 +30,26 @@ type Source = { kind: SearchKind; records: object[]; listItems(): SearchRecord[]
 /** Offline search over the whole catalogue. A list is indexed again only when a sync replaces it. */
 export class CatalogSearch {
   private readonly indexesByRecords = new WeakMap<object[], Promise<SearchIndex<SearchRecord>>>();
+  private readonly indexedRecords = new WeakSet<object[]>();
 
   /** Builds the indexes ahead of the first query. */
   async prepareIndexes(context: Pick<SearchContext, 'catalog' | 'artworks'>): Promise<void> {
     for (const source of listSources(context)) await this.getIndex(source);
+  }
+
+  /** While this is false, `search` waits for the index of `artworks`, which can take seconds. */
+  hasIndex(artworks: Artwork[]): boolean {
+    return this.indexedRecords.has(artworks);
+  }
+
+  /** Like `search`, but it needs no index of the artworks, and covers only the likeliest of them. */
+  async searchCandidates(
+    text: string,
+    context: SearchContext,
+    signal?: AbortSignal,
+  ): Promise<SearchGroup[]> {
+    const artworks = await listCandidateArtworks(context.artworks, text, signal);
+    return this.search(text, { ...context, artworks }, signal);
   }
 
   /** Returns the groups that have matches. A typo is tolerated only if nothing matches as typed. */
@@ -60,9 +77,15 @@ export class CatalogSearch {
     ];
   }
 
-  private getIndex({ records, listItems }: Source): Promise<SearchIndex<SearchRecord>> {
-    const index = this.indexesByRecords.get(records) ?? SearchIndex.build(listItems(), toDocument);
-    this.indexesByRecords.set(records, index);
+  private getIndex(source: Source): Promise<SearchIndex<SearchRecord>> {
+    const index = this.indexesByRecords.get(source.records) ?? this.buildIndex(source);
+    this.indexesByRecords.set(source.records, index);
+    return index;
+  }
+
+  private async buildIndex({ records, listItems }: Source): Promise<SearchIndex<SearchRecord>> {
+    const index = await SearchIndex.build(listItems(), toDocument);
+    this.indexedRecords.add(records);
     return index;
   }
 }

@@ -27,7 +27,7 @@ export function isStopWord(term: string): boolean {
 
 /** Splits `text` into lower-case terms without accents. "O’Keeffe" is the one term "okeeffe". */
 export function splitTerms(text: string): string[] {
-  return foldText(text).replace(APOSTROPHE_PATTERN, '').split(SEPARATOR_PATTERN).filter(Boolean);
+  return foldText(text).split(SEPARATOR_PATTERN).filter(Boolean);
 }
 
 /** An accession number is one term, whatever its punctuation: "P.1-95" becomes "p.1.95". */
@@ -44,8 +44,9 @@ export function listTranspositions(term: string): string[] {
   );
 }
 
-function foldText(text: string): string {
-  const lowerCaseText = text.toLowerCase();
+/** Returns `text` in lower case, without accents and apostrophes. */
+export function foldText(text: string): string {
+  const lowerCaseText = text.toLowerCase().replace(APOSTROPHE_PATTERN, '');
   if (!NON_ASCII_PATTERN.test(lowerCaseText)) return lowerCaseText;
   return lowerCaseText
     .normalize('NFKD')
