@@ -42,6 +42,16 @@ defineScene('map-lift', (phone) => openMap(phone, '/locate?pinId=pin-lift-6a'));
 defineScene('map-artwork', (phone) => openMap(phone, '/locate?pinId=pin-103'));
 defineScene('map-tour', (phone) => openMap(phone, '/locate?tourId=harbour-stories-tour'));
 
+async function openLocation(phone: Phone, pinId: string) {
+  await phone.openApp(`/location/${pinId}`);
+  await waitForStoredFloors(phone);
+  await expect(phone.findControl(/Show on map$/)).toBeVisible();
+}
+
+defineScene('location-toilets', (phone) => openLocation(phone, 'pin-toilets-3b'));
+defineScene('location-venue', (phone) => openLocation(phone, 'pin-studio'));
+defineScene('location-room', (phone) => openLocation(phone, 'pin-109'));
+
 defineScene('map-stop-playing', async (phone) => {
   await phone.openApp('/tour/building-history');
   await phone.press(/ · 506 · /);

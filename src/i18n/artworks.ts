@@ -10,10 +10,8 @@ export const artworkStrings = {
   zoomOut: 'Zoom out',
   listen: 'Listen',
   watch: 'Watch',
-  stopNumber: (labelNumber: number) => `No. ${labelNumber}`,
   showTranscript: 'Show transcript',
   hideTranscript: 'Hide transcript',
-  showOnMap: 'Show on map',
   partOf: 'Part of',
   accessionNumber: (number: string) => `Accession number ${number}`,
   indexUnavailable: {

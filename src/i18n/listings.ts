@@ -24,7 +24,6 @@ export const listingStrings = {
   span: (start: string, end: string) => `${start} – ${end}`,
   event: 'Event',
   facts: { dates: 'Dates', time: 'When', location: 'Where', price: 'Price' },
-  showOnMap: 'Show on map',
   continueTour: 'Continue tour',
   about: 'About',
   toursHeading: 'Audio tours',

@@ -5,6 +5,7 @@ export const mapStrings = {
   bothWings: 'Both wings',
   planLabel: (floor: string) => `Plan of ${floor}. “Show as a list” names every place on it.`,
   shortcutsLabel: 'On this floor',
+  showOnMap: 'Show on map',
   showList: 'Show as a list',
   showPlan: 'Show the floor plan',
   zoomIn: 'Zoom in',
@@ -30,4 +31,13 @@ export const mapStrings = {
     message: 'Connect once to fetch it. The list still shows what’s on this floor.',
     action: 'See the list',
   },
+};
+
+export const locationStrings = {
+  lockedWork: 'An app-only work is hidden here. Find its code to reveal it.',
+  eventsHeading: 'Events here',
+  stopsHeading: 'Tour stops here',
+  artworksHeading: 'Artworks here',
+  alternativesHeadings: { toilet: 'Other toilets', lift: 'Lifts elsewhere' },
+  neighborsHeading: 'Also on this floor',
 };

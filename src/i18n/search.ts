@@ -21,7 +21,6 @@ export const searchStrings = {
   showMore: (groupTitle: string) => `Show more in ${groupTitle}`,
   truncated: (shownCount: number, totalCount: number) =>
     `These are the best ${shownCount} of ${formatNumber(totalCount)}. Add a word to narrow them down.`,
-  opens: (date: string) => `Opens ${date}`,
   noResults: (query: string) => `No results for '${query}'`,
   noResultsHint: 'Try a title, an artist or an accession number.',
   browse: 'Browse the collection',

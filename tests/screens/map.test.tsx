@@ -64,6 +64,36 @@ describe('floor images', () => {
     expect(device.fileStorage.files.has(buildFloor(1).imageUrl.slice(1))).toBe(false);
   });
 
+  describe('while a new version cannot be fetched', () => {
+    const newFloor = { ...buildFloor(1, 2), height: 1200 };
+
+    async function syncNewVersion({ server, services }: RenderedApp): Promise<void> {
+      jest.spyOn(server, 'fetchMedia').mockRejectedValue(new Error('Connection reset.'));
+      server.publishChanges({ mapFloors: [newFloor, ...mapFloors.slice(1)] });
+      await perform(() => services.catalogRepository.syncCatalog());
+    }
+
+    test('the previous image is shown after an offline restart', async () => {
+      const firstLaunch = await renderApp('/');
+      await syncNewVersion(firstLaunch);
+      firstLaunch.server.network = 'offline';
+
+      const { device } = await firstLaunch.restart('/map');
+      await layOutMap();
+
+      expect(device.floorMap.image?.uri).toBe(getStoredUri(buildFloor(1)));
+    });
+
+    test('the previous image keeps its own proportions', async () => {
+      const app = await renderMap();
+      const expectedCorners = app.device.floorMap.image?.corners;
+
+      await syncNewVersion(app);
+
+      expect(app.device.floorMap.image?.corners).toEqual(expectedCorners);
+    });
+  });
+
   test('offline, an image that was never stored offers the list', async () => {
     const device = new FakeDevice();
     jest.spyOn(device.server, 'fetchMedia').mockRejectedValue(new Error('Unreachable'));
@@ -103,7 +133,8 @@ describe('pins', () => {
   test.each([
     ['Floor 4', 'pin-mist', 'Mist and Mountain', '/exhibition/mist'],
     ['Floor 1', 'pin-cafe', 'Colonnade Café', '/dine-and-shop'],
-    ['Floor 1', 'pin-studio', 'Studio', '/event/ink-class'],
+    ['Floor 1', 'pin-studio', 'Studio', '/location/pin-studio'],
+    ['Floor 4', 'pin-toilets', 'Toilets', '/location/pin-toilets'],
   ])('on %s, %s is named "%s" and opens %s', async (floorName, pinId, title, expectedPathname) => {
     const app = await renderMap();
     await press(floorName, 'radio');

@@ -1,5 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { sleep } from '@/lib/async/sleep';
+import { SearchIndex } from '@/lib/search/search-index';
+
 import { buildArtwork, buildEvent } from '../fixtures/records';
 import { typeQuery } from '../support/collection';
 import { perform, press, renderApp } from '../support/render-app';
@@ -35,7 +38,7 @@ describe('results', () => {
 
   test.each([
     ['red sails', /^Red Sails/, '/artwork/red-sails'],
-    ['woven', /^Woven Light, Opens 1 Feb 2027/, '/exhibition/woven'],
+    ['woven', /^Woven Light, Opens 1 February/, '/exhibition/woven'],
     ['beginners', /^Ink painting for beginners, Mon 11 Jan, 14:00/, '/event/ink-class'],
     ['colonnade', /^Colonnade Café/, '/dine-and-shop'],
     ['safari', /^Shape Safari/, '/tour/safari'],
@@ -78,6 +81,45 @@ describe('results', () => {
     await press('Show more in Events');
 
     expect(screen.getAllByText(/^Sails talk/)).toHaveLength(5);
+  });
+});
+
+describe('while the artworks are being indexed', () => {
+  const INDEXING_DURATION_MS = 3000;
+  const artworks = Array.from({ length: 10 }, (_, index) =>
+    buildArtwork({ id: `work-${index}`, title: `Work ${index}`, body: 'A heron.' }),
+  );
+
+  beforeEach(async () => {
+    const buildIndex = SearchIndex.build;
+    jest.spyOn(SearchIndex, 'build').mockImplementation(async (items, toDocument) => {
+      if (items.length === artworks.length) await sleep(INDEXING_DURATION_MS);
+      return buildIndex(items, toDocument);
+    });
+    await renderWithCatalog('/search', { artworks });
+  });
+
+  afterEach(() => jest.mocked(SearchIndex.build).mockRestore());
+
+  test('a title match appears at once', async () => {
+    await typeQuery('work 7');
+
+    expect(screen.getByText('Work 7')).toBeOnTheScreen();
+  });
+
+  test('a query without a match so far shows loading', async () => {
+    await typeQuery('heron');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+    expect(screen.queryByText(/^No results/)).toBeNull();
+  });
+
+  test('a match in the text appears when the index is complete', async () => {
+    await typeQuery('heron');
+
+    await perform(() => {}, INDEXING_DURATION_MS);
+
+    expect(screen.getByText('Work 7')).toBeOnTheScreen();
   });
 });
 

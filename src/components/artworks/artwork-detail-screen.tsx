@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { ThumbnailRow } from '@/components/catalog/thumbnail-row';
 import { CommentsSection } from '@/components/comments/comments-section';
 import { FavouriteButton } from '@/components/favourites/favourite-button';
+import { showOnMap } from '@/components/map/show-on-map';
 import { Screen, useScreenContentStyle } from '@/components/navigation/screen';
 import { Button } from '@/components/ui/button';
 import { Paragraphs } from '@/components/ui/paragraphs';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { useArtworkPlacement } from '@/hooks/use-artwork-placement';
 import { artworkStrings } from '@/i18n/artworks';
 import { commonStrings } from '@/i18n/common';
+import { mapStrings } from '@/i18n/map';
 import { joinDetails } from '@/lib/format/format-quantities';
 import { spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/use-theme';
@@ -69,10 +71,10 @@ export function ArtworkDetailScreen({ artwork }: { artwork: Artwork }) {
             {artwork.body !== '' && <Paragraphs text={artwork.body} />}
             {pinId !== undefined && (
               <Button
-                label={artworkStrings.showOnMap}
+                label={mapStrings.showOnMap}
                 icon="location-outline"
                 variant="outline"
-                onPress={() => router.push({ pathname: '/locate', params: { pinId } })}
+                onPress={() => showOnMap(pinId)}
               />
             )}
             {exhibition && (

@@ -13,6 +13,7 @@ import { useNowPlaying, useTourActions } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { useTourContent } from '@/hooks/use-tours';
 import { artworkStrings } from '@/i18n/artworks';
+import { playerStrings } from '@/i18n/player';
 import { formatDuration, joinDetails } from '@/lib/format/format-quantities';
 import { spacing } from '@/theme/metrics';
 import type { Stop, TourContent } from '@/types/catalog';
@@ -46,7 +47,7 @@ export function ArtworkStop({ stopId }: { stopId: string }) {
 function PlayButton({ content, stop }: { content: TourContent; stop: Stop }) {
   const { icon, label, onPress } = usePlayAction(content, stop);
   const details = joinDetails(
-    artworkStrings.stopNumber(stop.labelNumber),
+    playerStrings.labelNumber(stop.labelNumber),
     formatDuration(stop.durationSec),
   );
   return (

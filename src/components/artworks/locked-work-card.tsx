@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
+import { showOnMap } from '@/components/map/show-on-map';
 import { Badge } from '@/components/ui/badge';
 import { useCardStyles } from '@/components/ui/card';
 import { GoldFill } from '@/components/ui/gold-fill';
@@ -10,7 +10,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useArtworkPlacement } from '@/hooks/use-artwork-placement';
 import { useMediaUri } from '@/hooks/use-media-uri';
-import { artworkStrings, unlockStrings } from '@/i18n/artworks';
+import { unlockStrings } from '@/i18n/artworks';
+import { mapStrings } from '@/i18n/map';
 import { joinDetails } from '@/lib/format/format-quantities';
 import { getImageFile } from '@/lib/media/media-file';
 import { radii, spacing } from '@/theme/metrics';
@@ -62,10 +63,10 @@ export function LockedWorkCard({ artwork }: { artwork: Artwork }) {
         {pinId !== undefined && (
           <IconButton
             icon="location-outline"
-            label={joinDetails(artworkStrings.showOnMap, exhibition?.title)}
+            label={joinDetails(mapStrings.showOnMap, exhibition?.title)}
             variant="glass"
             tone="accent"
-            onPress={() => router.push({ pathname: '/locate', params: { pinId } })}
+            onPress={() => showOnMap(pinId)}
           />
         )}
       </View>

@@ -13,7 +13,7 @@ import { joinDetails } from '@/lib/format/format-quantities';
 import type { Exhibition } from '@/types/catalog';
 
 import { ListingDetail } from './listing-detail';
-import { describeExhibitionDates, summarizeExhibitionDates } from './listing-text';
+import { describeExhibitionDates, describeOpening } from './listing-text';
 import { StartTourButton } from './start-tour-button';
 
 export function ExhibitionDetailScreen({ exhibition }: { exhibition: Exhibition }) {
@@ -24,7 +24,7 @@ export function ExhibitionDetailScreen({ exhibition }: { exhibition: Exhibition 
       listing={exhibition}
       eyebrow={joinDetails(
         listingStrings.exhibitionKinds[exhibition.kind],
-        exhibition.startDate > today && summarizeExhibitionDates(exhibition, today),
+        describeOpening(exhibition, today),
       )}
       schedule={{
         label: listingStrings.facts.dates,

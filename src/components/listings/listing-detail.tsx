@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncStatus } from '@/components/catalog/sync-status';
+import { showOnMap } from '@/components/map/show-on-map';
 import { HeroScreen } from '@/components/navigation/hero-screen';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useCatalog } from '@/hooks/use-catalog';
 import { listingStrings } from '@/i18n/listings';
+import { mapStrings } from '@/i18n/map';
 import { spacing } from '@/theme/metrics';
 import type { Exhibition, MuseumEvent } from '@/types/catalog';
 
@@ -68,8 +69,8 @@ export function ListingDetail(props: Props) {
         <Button
           icon="map-outline"
           variant={mainAction ? 'outline' : 'primary'}
-          label={listingStrings.showOnMap}
-          onPress={() => router.push({ pathname: '/locate', params: { pinId } })}
+          label={mapStrings.showOnMap}
+          onPress={() => showOnMap(pinId)}
           style={styles.action}
         />
       </View>

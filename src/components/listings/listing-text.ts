@@ -1,5 +1,6 @@
 import { commonStrings } from '@/i18n/common';
 import { listingStrings } from '@/i18n/listings';
+import { getExhibitionPhase } from '@/lib/catalog/catalog-index';
 import { joinDetails } from '@/lib/format/format-quantities';
 import type { ClosedDateRange } from '@/lib/listings/date-filter';
 import { getEventDates } from '@/lib/listings/listings';
@@ -21,21 +22,35 @@ export function describeRange({ startDate, endDate }: ClosedDateRange, today: st
   return startDate === endDate ? start : listingStrings.span(start, end);
 }
 
+/** Returns "Opens 1 February", or null unless `exhibition` is upcoming. */
+export function describeOpening(exhibition: Exhibition, today: string): string | null {
+  if (getExhibitionPhase(exhibition, today) !== 'upcoming') return null;
+  return listingStrings.opens(formatNearDate(exhibition.startDate, today, 'd MMMM'));
+}
+
 /** Returns the date that matters to a visitor today, such as "Until 14 March". */
-export function summarizeExhibitionDates(
-  { startDate, endDate }: Exhibition,
-  today: string,
-): string {
-  if (startDate > today) return listingStrings.opens(formatNearDate(startDate, today, 'd MMMM'));
+export function summarizeExhibitionDates(exhibition: Exhibition, today: string): string {
+  return describeOpening(exhibition, today) ?? describeClosing(exhibition, today);
+}
+
+function describeClosing({ endDate }: Exhibition, today: string): string {
   if (endDate === null) return listingStrings.ongoing;
   if (endDate === today) return listingStrings.lastDay;
   return listingStrings.until(formatNearDate(endDate, today, 'd MMMM'));
 }
 
-export function describeExhibitionDates({ startDate, endDate }: Exhibition, today: string): string {
+export function describeExhibitionDates(exhibition: Exhibition, today: string): string {
+  const { startDate, endDate } = exhibition;
   const start = formatDate(startDate, 'd MMMM yyyy');
   if (endDate !== null) return listingStrings.span(start, formatDate(endDate, 'd MMMM yyyy'));
-  return startDate > today ? listingStrings.from(start) : listingStrings.ongoing;
+  const isUpcoming = getExhibitionPhase(exhibition, today) === 'upcoming';
+  return isUpcoming ? listingStrings.from(start) : listingStrings.ongoing;
+}
+
+/** Returns "Mon 11 Jan, 14:00". */
+export function describeEventStart({ startsAt }: MuseumEvent, museum: Museum): string {
+  const { date, time } = toWallClock(startsAt, museum);
+  return `${formatDate(date, 'EEE d MMM')}, ${time}`;
 }
 
 /** Returns "14:00 – 15:30". An event of several days also gets its dates. */

@@ -1,4 +1,4 @@
-import { summarizeExhibitionDates } from '@/components/listings/listing-text';
+import { describeOpening } from '@/components/listings/listing-text';
 import type { IconName } from '@/components/ui/icon';
 import { listingStrings, outletStrings } from '@/i18n/listings';
 import { mapStrings } from '@/i18n/map';
@@ -36,9 +36,7 @@ export function summarizeFeature(feature: MapFeature, today: string): FeatureSum
     case 'exhibition': {
       const { exhibition } = feature;
       const eyebrow =
-        exhibition.startDate > today
-          ? summarizeExhibitionDates(exhibition, today)
-          : listingStrings.exhibitionKinds[exhibition.kind];
+        describeOpening(exhibition, today) ?? listingStrings.exhibitionKinds[exhibition.kind];
       return { title: exhibition.title, eyebrow, image: exhibition };
     }
     case 'outlet': {

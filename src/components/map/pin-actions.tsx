@@ -18,7 +18,7 @@ type Props = {
   onNextStop?: () => void;
 };
 
-/** "Open" leads to the pin's record. A toilet, a lift or a room with no event has none. */
+/** "Open" leads to the pin's record, or to its location screen if it has none. */
 export function PinActions({ feature, onNextStop }: Props) {
   const { openStop } = useTourActions();
   switch (feature.kind) {
@@ -48,7 +48,7 @@ export function PinActions({ feature, onNextStop }: Props) {
         </View>
       );
     default:
-      return <NextEventLink pinId={feature.pin.id} />;
+      return <LocationActions pinId={feature.pin.id} />;
   }
 }
 
@@ -64,15 +64,16 @@ function ExhibitionActions({ exhibition }: { exhibition: Exhibition }) {
   );
 }
 
-function NextEventLink({ pinId }: { pinId: string }) {
+function LocationActions({ pinId }: { pinId: string }) {
   const event = useScheduledEvents().find(({ locationPinId }) => locationPinId === pinId);
-  if (!event) return null;
   return (
     <>
-      <Text variant="small" numberOfLines={2}>
-        {mapStrings.nextEvent(event.title)}
-      </Text>
-      <OpenLink href={`/event/${event.id}`} />
+      {event && (
+        <Text variant="small" numberOfLines={2}>
+          {mapStrings.nextEvent(event.title)}
+        </Text>
+      )}
+      <OpenLink href={`/location/${pinId}`} />
     </>
   );
 }

@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { CatalogImage } from '@/components/catalog/catalog-image';
 import { FactRow } from '@/components/listings/fact-row';
+import { showOnMap } from '@/components/map/show-on-map';
 import { useCardStyles } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { usePinLocation } from '@/hooks/use-pin-location';
-import { listingStrings, outletStrings } from '@/i18n/listings';
+import { outletStrings } from '@/i18n/listings';
+import { mapStrings } from '@/i18n/map';
 import { joinDetails } from '@/lib/format/format-quantities';
 import { radii, spacing } from '@/theme/metrics';
 import type { Outlet } from '@/types/catalog';
@@ -22,10 +23,10 @@ export function OutletCard({ outlet }: { outlet: Outlet }) {
 
   return (
     <Touchable
-      aria-label={[eyebrow, name, description, hours, bookingNote, listingStrings.showOnMap]
+      aria-label={[eyebrow, name, description, hours, bookingNote, mapStrings.showOnMap]
         .filter(Boolean)
         .join(', ')}
-      onPress={() => router.push({ pathname: '/locate', params: { pinId } })}
+      onPress={() => showOnMap(pinId)}
       style={[cardStyles.surface, styles.card]}
     >
       {outlet.imageUrl && (
@@ -56,7 +57,7 @@ export function OutletCard({ outlet }: { outlet: Outlet }) {
         <View style={styles.mapHint}>
           <Icon name="map-outline" size={20} tone="accent" />
           <Text variant="smallLabel" tone="accent" style={styles.mapHintText}>
-            {listingStrings.showOnMap}
+            {mapStrings.showOnMap}
           </Text>
           <Icon name="chevron-forward" size={18} tone="accent" />
         </View>

@@ -1,15 +1,14 @@
 import { type Href, router } from 'expo-router';
 
 import { ThumbnailRow } from '@/components/catalog/thumbnail-row';
+import { describeEventStart, describeOpening } from '@/components/listings/listing-text';
 import { useMuseumDate } from '@/hooks/use-app-status';
 import { useCatalog } from '@/hooks/use-catalog';
 import { artworkStrings } from '@/i18n/artworks';
 import { commonStrings } from '@/i18n/common';
-import { searchStrings } from '@/i18n/search';
 import { tourStrings } from '@/i18n/tours';
-import { type CatalogIndex, getExhibitionPhase } from '@/lib/catalog/catalog-index';
+import type { CatalogIndex } from '@/lib/catalog/catalog-index';
 import { joinDetails } from '@/lib/format/format-quantities';
-import { formatDate, toWallClock } from '@/lib/museum-time/museum-clock';
 import type { SearchRecord } from '@/lib/search/catalog-search';
 
 export function SearchResultRow({ result, onOpen }: { result: SearchRecord; onOpen(): void }) {
@@ -43,23 +42,20 @@ function describeResult(
       return {
         title: record.title,
         details: joinDetails(
-          getExhibitionPhase(record, today) === 'upcoming' &&
-            searchStrings.opens(formatDate(record.startDate, 'd MMM yyyy')),
+          describeOpening(record, today),
           commonStrings.floorAndWing(record.floor, record.wing),
         ),
         href: `/exhibition/${record.id}`,
       };
-    case 'event': {
-      const { date, time } = toWallClock(record.startsAt, museum);
+    case 'event':
       return {
         title: record.title,
         details: joinDetails(
-          `${formatDate(date, 'EEE d MMM')}, ${time}`,
+          describeEventStart(record, museum),
           pinsById.get(record.locationPinId)?.name,
         ),
         href: `/event/${record.id}`,
       };
-    }
     case 'outlet': {
       const pin = pinsById.get(record.pinId);
       return {

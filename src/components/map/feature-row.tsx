@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+
+import { describeWing } from '@/components/listings/listing-text';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { useMuseumDate } from '@/hooks/use-app-status';
+import { useCatalog } from '@/hooks/use-catalog';
+import { commonStrings } from '@/i18n/common';
+import { joinDetails } from '@/lib/format/format-quantities';
+import { isFacility, type MapFeature } from '@/lib/map/map-features';
+import { spacing } from '@/theme/metrics';
+
+import { getRoomName, summarizeFeature } from './feature-appearance';
+import { FeatureSymbol } from './feature-symbol';
+
+const SYMBOL_SIZE = 36;
+
+type Props = { feature: MapFeature; onPress(): void };
+
+/** For a list of one floor's features. It leads with the feature's name. */
+export function FeatureRow({ feature, onPress }: Props) {
+  const { museum } = useCatalog();
+  const { title, eyebrow } = summarizeFeature(feature, useMuseumDate());
+  const details = joinDetails(
+    !isFacility(feature) && eyebrow,
+    getRoomName(feature),
+    describeWing(feature.pin.wing, museum),
+  );
+  return <SymbolRow feature={feature} title={title} details={details} onPress={onPress} />;
+}
+
+/** For a list of one kind of facility. It leads with the floor. */
+export function FacilityRow({ feature, onPress }: Props) {
+  const { name, level, wing } = feature.pin;
+  const floor = useCatalog().mapFloors.find((candidate) => candidate.level === level);
+  const title = commonStrings.floorAndWing(level, wing);
+  const details = joinDetails(name, floor?.name);
+  return <SymbolRow feature={feature} title={title} details={details} onPress={onPress} />;
+}
+
+function SymbolRow({
+  feature,
+  title,
+  details,
+  onPress,
+}: Props & { title: string; details: string }) {
+  return (
+    <Touchable aria-label={`${title}, ${details}`} onPress={onPress} style={styles.row}>
+      <FeatureSymbol feature={feature} size={SYMBOL_SIZE} />
+      <View style={styles.texts}>
+        <Text variant="label" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text variant="small" tone="secondaryText">
+          {details}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" size={18} tone="secondaryText" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+});
