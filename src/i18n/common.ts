@@ -15,6 +15,10 @@ export const commonStrings = {
     title: 'Something went wrong',
     message: 'Sorry about that. Your downloads and your place in the tour are safe.',
   },
+  launchFailure: {
+    title: 'Sotto couldn’t start',
+    message: 'It couldn’t open its storage. If your phone is full, free some space and try again.',
+  },
   notFound: {
     title: 'This isn’t available',
     message: 'It may have ended, or the museum may have removed it.',

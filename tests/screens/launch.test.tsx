@@ -1,9 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
+import { Text } from 'react-native';
 
+import { LaunchGate } from '@/components/navigation/launch-gate';
 import * as openingStatus from '@/lib/museum-time/opening-status';
 
 import { FakeDevice } from '../fakes/fake-device';
 import { perform, press, renderApp } from '../support/render-app';
+
+jest.mock('expo-splash-screen');
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -57,4 +62,43 @@ test('a deep link opens on the very first launch, and Back leads to Home', async
   await press('Back');
 
   expect(app.getPathname()).toBe('/');
+});
+
+describe('when storage cannot be opened', () => {
+  const storageError = new Error('No space left on device.');
+
+  async function launchWithStorageError() {
+    const device = new FakeDevice();
+    jest.spyOn(device.fileStorage, 'openDirectory').mockImplementationOnce(() => {
+      throw storageError;
+    });
+    await render(
+      <LaunchGate device={device}>
+        <Text>The app</Text>
+      </LaunchGate>,
+    );
+    await perform(() => {});
+    return device;
+  }
+
+  test('an explanation replaces the splash screen', async () => {
+    await launchWithStorageError();
+
+    expect(screen.getByText('Sotto couldn’t start')).toBeVisible();
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
+
+  test('the error is reported', async () => {
+    const device = await launchWithStorageError();
+
+    expect(device.reportError).toHaveBeenCalledWith(storageError);
+  });
+
+  test('a retry opens the app', async () => {
+    await launchWithStorageError();
+
+    await press('Try again');
+
+    expect(screen.getByText('The app')).toBeVisible();
+  });
 });
