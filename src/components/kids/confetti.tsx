@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -15,9 +15,8 @@ const PIECE_COUNT = 36;
 const FALL_DURATION_MS = 2800;
 const MAX_DELAY_MS = 1600;
 const PIECE_HEIGHT = 16;
-// Multiples of these two, modulo 1, scatter evenly without randomness.
-const COLUMN_STEP = 0.618;
-const DELAY_STEP = 0.414;
+const MAX_DRIFT = 60;
+const MAX_ROTATION_DEG = 720;
 
 /** Falls once over the whole screen. */
 export function Confetti() {
@@ -33,21 +32,31 @@ export function Confetti() {
 
 function ConfettiPiece({ index }: { index: number }) {
   const { width, height } = useWindowDimensions();
+  const [{ delayMs, drift, rotationDeg }] = useState(createRandomPath);
   const progress = useSharedValue(0);
   useEffect(() => {
     const fall = withTiming(1, { duration: FALL_DURATION_MS, easing: Easing.in(Easing.quad) });
-    progress.set(withDelay(((index * DELAY_STEP) % 1) * MAX_DELAY_MS, fall));
-  }, [index, progress]);
+    progress.set(withDelay(delayMs, fall));
+  }, [delayMs, progress]);
   const fallStyle = useAnimatedStyle(() => ({
     transform: [
+      { translateX: progress.get() * drift },
       { translateY: progress.get() * (height + 4 * PIECE_HEIGHT) },
-      { rotate: `${index * 40 + progress.get() * 540}deg` },
+      { rotate: `${(1 + progress.get()) * rotationDeg}deg` },
     ],
   }));
 
-  const left = ((index * COLUMN_STEP) % 1) * width;
+  const left = (index / PIECE_COUNT) * width;
   const backgroundColor = brandColors.confetti[index % brandColors.confetti.length];
   return <Animated.View style={[styles.piece, { left, backgroundColor }, fallStyle]} />;
+}
+
+function createRandomPath() {
+  return {
+    delayMs: Math.random() * MAX_DELAY_MS,
+    drift: (2 * Math.random() - 1) * MAX_DRIFT,
+    rotationDeg: (2 * Math.random() - 1) * MAX_ROTATION_DEG,
+  };
 }
 
 const styles = StyleSheet.create({
