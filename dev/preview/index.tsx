@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './text-inputs.css';
 
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
