@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -20,7 +21,11 @@ type Props = {
 /** An icon shows until the picture loads, and stays if there is none or it cannot be fetched. */
 export function CatalogImage({ image, size, isDecorative, style }: Props) {
   const styles = useStyles();
-  const uri = useMediaUri(getImageFile(image, size));
+  const file = getImageFile(image, size);
+  const latestUri = useMediaUri(file);
+  // A picture that is showing would fade in again when its stored copy arrives.
+  const [shown, setShown] = useState<{ url: string; uri: string } | null>(null);
+  const uri = shown && shown.url === file?.url ? shown.uri : latestUri;
   const thumbnailUri = useMediaUri(getImageFile(image, 'thumbnail'));
   const altText = isDecorative ? '' : (image.imageDetails?.altText ?? '');
 
@@ -33,7 +38,7 @@ export function CatalogImage({ image, size, isDecorative, style }: Props) {
       style={[styles.frame, style]}
     >
       <Icon name="image-outline" tone="secondaryText" />
-      {uri && (
+      {file && uri && (
         <Image
           accessibilityLabel=""
           source={uri}
@@ -42,6 +47,8 @@ export function CatalogImage({ image, size, isDecorative, style }: Props) {
           placeholderContentFit="cover"
           recyclingKey={image.imageUrl}
           transition={motion.fadeMs}
+          onLoad={() => setShown({ url: file.url, uri })}
+          onError={() => setShown(null)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -15,6 +15,7 @@ import { CatalogImage } from '@/components/catalog/catalog-image';
 import { PictureCaption } from '@/components/catalog/picture-caption';
 import { useCatalogRefreshControl } from '@/components/catalog/use-catalog-refresh-control';
 import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
 import { commonStrings } from '@/i18n/common';
 import { brandColors, colorsByScheme } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
@@ -23,15 +24,20 @@ import type { ImageFields } from '@/types/catalog';
 
 import { goBack } from './go-back';
 import { useScreenContentStyle } from './screen';
+import { MAX_TITLE_SCALE } from './screen-header';
 
-const PICTURE_HEIGHT = 200;
+// Of the window's height, for the part of the picture above the caption.
+const PICTURE_HEIGHT_FRACTION = 0.2;
 const GRADIENT_HEIGHT = 72;
-const BAR_FADE_RANGE = [40, 140];
+const BAR_FADE_RANGE = [20, 100];
+const TITLE_FADE_RANGE = [40, 80];
 
 type Props = {
   image: ImageFields;
   /** Text on the lower part of the picture. */
   caption: ReactNode;
+  /** Shown in the top bar once the caption has scrolled away. */
+  title?: string;
   /** Replaces the back button. */
   leading?: ReactNode;
   actions?: ReactNode;
@@ -39,12 +45,17 @@ type Props = {
 };
 
 /** A screen that opens on a full-bleed picture. Its top bar turns solid as the picture leaves. */
-export function HeroScreen({ image, caption, leading, actions, children }: Props) {
+export function HeroScreen({ image, caption, title, leading, actions, children }: Props) {
   const { top } = useSafeAreaInsets();
+  const pictureHeight = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
+  const captionOffset = image.imageUrl ? pictureHeight : GRADIENT_HEIGHT;
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const barStyle = useAnimatedStyle(() => ({
     opacity: interpolate(scrollOffset.get(), BAR_FADE_RANGE, [0, 1], 'clamp'),
+  }));
+  const titleStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(scrollOffset.get() - captionOffset, TITLE_FADE_RANGE, [0, 1], 'clamp'),
   }));
 
   return (
@@ -61,6 +72,13 @@ export function HeroScreen({ image, caption, leading, actions, children }: Props
               onPress={goBack}
             />
           )}
+          {title && (
+            <Animated.View aria-hidden style={[styles.title, titleStyle]}>
+              <Text variant="subtitle" numberOfLines={1} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+                {title}
+              </Text>
+            </Animated.View>
+          )}
           <View style={styles.actions}>{actions}</View>
         </View>
       </ColorSchemeContext>
@@ -69,12 +87,7 @@ export function HeroScreen({ image, caption, leading, actions, children }: Props
         scrollEventThrottle={16}
         refreshControl={useCatalogRefreshControl(top)}
       >
-        <View
-          style={[
-            styles.hero,
-            { paddingTop: top + (image.imageUrl ? PICTURE_HEIGHT : GRADIENT_HEIGHT) },
-          ]}
-        >
+        <View style={[styles.hero, { paddingTop: top + captionOffset }]}>
           {image.imageUrl ? (
             <ColorSchemeContext value="dark">
               <CatalogImage
@@ -122,6 +135,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   barFill: { backgroundColor: colorsByScheme.dark.background },
+  title: { flex: 1 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   hero: {
     overflow: 'hidden',

@@ -11,7 +11,7 @@ import { sizes, spacing } from '@/theme/metrics';
 import { goBack } from './go-back';
 
 // The header does not scroll, so at the largest text sizes it would leave no room for content.
-const MAX_TITLE_SCALE = 1.3;
+export const MAX_TITLE_SCALE = 1.3;
 
 /** Has a back button on every screen that is not a tab. `children` are its actions. */
 export function ScreenHeader({ title, children }: { title?: string; children?: ReactNode }) {

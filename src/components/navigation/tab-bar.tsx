@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
@@ -10,6 +11,7 @@ import { useFloatingBarOffset } from '@/hooks/use-bottom-inset';
 import { commonStrings } from '@/i18n/common';
 import { brandColors } from '@/theme/colors';
 import { motion, radii, sizes, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/use-theme';
 
 const PILL_INSET = 6;
 // From the screen's edge to the first tab: the bar's margin, its border and the inset.
@@ -24,7 +26,26 @@ export const TABS = [
   { name: 'you', label: commonStrings.tabs.you, icon: 'person' },
 ] as const satisfies { name: string; label: string; icon: IconName }[];
 
-export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
+export function TabBar(props: BottomTabBarProps) {
+  const { colors } = useTheme();
+  const height = useFloatingBarOffset() + sizes.tabBar + spacing.xl;
+  const isOverCamera = props.state.routes[props.state.index]?.name === 'scan';
+  return (
+    <>
+      {/* Fades out content, which would otherwise show in strips around the capsule. */}
+      {!isOverCamera && (
+        <LinearGradient
+          colors={[colors.clearBackground, colors.background]}
+          locations={[0, 0.6]}
+          style={[styles.scrim, { height }]}
+        />
+      )}
+      <TabCapsule {...props} />
+    </>
+  );
+}
+
+function TabCapsule({ state, navigateToTab }: BottomTabBarProps) {
   const tabWidth = (useWindowDimensions().width - 2 * TABS_MARGIN) / TABS.length;
   const activeIndex = TABS.findIndex(({ name }) => name === state.routes[state.index]?.name);
   const pillStyle = useAnimatedStyle(() => ({
@@ -64,6 +85,7 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.md,
