@@ -10,7 +10,8 @@ export const downloadStrings = {
   failed: 'Download failed',
   updateFailed: 'Update failed',
   notOnShow: 'No longer on show',
-  total: (size: string) => `${size} on this phone. These tours play without a connection.`,
+  total: (size: string) => `${size} on this phone. Downloaded tours play without a connection.`,
+  moreHeading: 'More to download',
   empty: {
     title: 'No downloads yet',
     message: 'Download a tour before you visit, and it plays without a connection.',
@@ -20,7 +21,8 @@ export const downloadStrings = {
     title: 'Not enough space',
     message: (required: string, free: string) =>
       `This tour needs ${required} of free space, and your phone has ${free}. Free some up, or listen online.`,
-    action: 'Manage downloads',
+    manage: 'Manage downloads',
+    listenOnline: 'Listen online',
   },
   removeDialog: {
     title: 'Remove this download?',

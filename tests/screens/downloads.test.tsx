@@ -13,6 +13,37 @@ test('a download is refused with a prompt when space is short', async () => {
   expect(screen.getByText(/needs 50.0 MB of free space, and your phone has 20.0 MB/)).toBeVisible();
 });
 
+test('short of space and with no download to remove, the prompt streams the tour', async () => {
+  const { device } = await renderApp('/tours');
+  device.fileStorage.freeByteCount = 20_000_000;
+  await press(/^Download Harbour Stories/);
+
+  await press('Listen online');
+
+  expect(device.audioPlayer.playedTitles).toEqual(['Welcome']);
+});
+
+test('short of space, the prompt leads to the downloads that can be removed', async () => {
+  const app = await renderApp('/tours');
+  await press(/^Download Shape Safari/);
+  app.device.fileStorage.freeByteCount = 20_000_000;
+  await press(/^Download Harbour Stories/);
+
+  await press('Manage downloads');
+
+  expect(app.getPathname()).toBe('/downloads');
+});
+
+test('the Downloads screen downloads a further tour', async () => {
+  const app = await renderApp('/tours');
+  await press(/^Download Harbour Stories/);
+  await app.restart('/downloads');
+
+  await press(/^Download Shape Safari/);
+
+  expect(screen.getByRole('button', { name: 'Remove download of Shape Safari' })).toBeVisible();
+});
+
 test('a failed download can be retried', async () => {
   const { server } = await renderApp('/tour/harbour-tour');
   server.network = 'offline';

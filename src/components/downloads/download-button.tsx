@@ -1,18 +1,16 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { ProgressRing } from '@/components/ui/progress-ring';
 import { useServices } from '@/hooks/use-services';
 import { downloadStrings } from '@/i18n/downloads';
 import type { SpaceShortage } from '@/lib/downloads/download-manager';
-import { formatMegabytes } from '@/lib/format/format-quantities';
 import { sizes } from '@/theme/metrics';
 import type { TourContent } from '@/types/catalog';
 
 import { RemoveDownloadButton } from './remove-download-button';
+import { SpaceShortageDialog } from './space-shortage-dialog';
 import { useDownloadStatus } from './use-download-status';
 
 /** One control for every state: download, cancel, retry, or remove. */
@@ -49,18 +47,10 @@ export function DownloadButton({ content }: { content: TourContent }) {
         onPress={() => setShortage(downloadManager.requestDownload(target))}
       />
       {shortage && (
-        <ConfirmDialog
-          title={downloadStrings.spaceDialog.title}
-          message={downloadStrings.spaceDialog.message(
-            formatMegabytes(shortage.requiredByteCount),
-            formatMegabytes(shortage.freeByteCount),
-          )}
-          confirmLabel={downloadStrings.spaceDialog.action}
-          onConfirm={() => {
-            setShortage(null);
-            router.navigate('/downloads');
-          }}
-          onCancel={() => setShortage(null)}
+        <SpaceShortageDialog
+          content={content}
+          shortage={shortage}
+          onClose={() => setShortage(null)}
         />
       )}
     </>

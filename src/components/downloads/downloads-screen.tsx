@@ -5,10 +5,11 @@ import { useStore } from 'zustand';
 import { ThumbnailRow } from '@/components/catalog/thumbnail-row';
 import { ScrollScreen } from '@/components/navigation/screen';
 import { EmptyState } from '@/components/ui/empty-state';
+import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useServices } from '@/hooks/use-services';
 import { useTotalDownloadByteCount } from '@/hooks/use-tour-download';
-import { useTourContent } from '@/hooks/use-tours';
+import { useTourContent, useToursOnShow } from '@/hooks/use-tours';
 import { downloadStrings } from '@/i18n/downloads';
 import { formatMegabytes, joinDetails } from '@/lib/format/format-quantities';
 import { sizes, spacing } from '@/theme/metrics';
@@ -19,9 +20,9 @@ import { RemoveDownloadButton } from './remove-download-button';
 import { useDownloadStatus } from './use-download-status';
 
 export function DownloadsScreen() {
-  const downloads = Object.values(
-    useStore(useServices().downloadsStore, (state) => state.downloads),
-  );
+  const downloadsByTourId = useStore(useServices().downloadsStore, (state) => state.downloads);
+  const downloads = Object.values(downloadsByTourId);
+  const otherTours = useToursOnShow().filter(({ tour }) => !downloadsByTourId[tour.id]);
   const totalByteCount = useTotalDownloadByteCount();
   const { action, ...emptyTexts } = downloadStrings.empty;
   return (
@@ -41,6 +42,14 @@ export function DownloadsScreen() {
       {downloads.map(({ target }) => (
         <DownloadItem key={target.tour.id} content={target} />
       ))}
+      {downloads.length > 0 && otherTours.length > 0 && (
+        <>
+          <SectionHeader title={downloadStrings.moreHeading} />
+          {otherTours.map((content) => (
+            <DownloadItem key={content.tour.id} content={content} />
+          ))}
+        </>
+      )}
     </ScrollScreen>
   );
 }
@@ -59,7 +68,7 @@ function DownloadItem({ content }: { content: TourContent }) {
         image={tour}
         title={tour.title}
         details={joinDetails(
-          isDone ? sizeText : statusText,
+          download && !isDone ? statusText : sizeText,
           !isOnShow && downloadStrings.notOnShow,
         )}
         trailing={<View style={{ width: controlCount * sizes.touchTarget }} />}
