@@ -32,6 +32,11 @@ export function useTourActions() {
       playback.playStop(content, stopId);
       router.navigate('/player');
     },
+    /** For a screen that has done its job once the stop plays, so that Back skips it. */
+    replaceWithStop(content: TourContent, stopId: string): void {
+      playback.playStop(content, stopId);
+      router.replace('/player');
+    },
     finishTour(tourId: string): void {
       router.replace(`/tour/${tourId}/finish`);
       playback.endTour(tourId);

@@ -29,6 +29,8 @@ export const tourStrings = {
   continueAt: (stopNumber: number) => `Continue at stop ${stopNumber}`,
   continueEyebrow: 'Continue',
   showOnMap: 'Show stops on the map',
+  offlineNotice:
+    'You’re offline, and this tour isn’t downloaded. You can still read every stop’s transcript.',
   stopsHeading: 'Stops',
   heardCount: (count: number, total: number) => `${count} of ${total} heard`,
   heard: 'Heard',
@@ -54,11 +56,14 @@ export const keypadStrings = {
 
 export const finishStrings = {
   eyebrow: 'Tour complete',
+  partialEyebrow: 'End of the tour',
+  missedHeading: 'Still to hear',
   summary: (count: number, total: number) => `You heard ${count} of ${formatCount(total, 'stop')}.`,
   nextHeading: 'Where next?',
   kidsTitle: 'You did it!',
   kidsPartialTitle: 'Well explored!',
   kidsSummary: (count: number, total: number, tourTitle: string) =>
     `You collected ${count} of ${formatCount(total, 'stamp')} on ${tourTitle}.`,
+  kidsFindStamp: 'Find a missing stamp',
   kidsRestartHint: 'Someone else’s turn? Start with a fresh card.',
 };

@@ -103,6 +103,24 @@ describe('Tour Player', () => {
     expect(screen.getByText('You heard 1 of 4 stops.')).toBeVisible();
   });
 
+  test('the finish screen plays a stop that was missed', async () => {
+    const { device } = await playStop('The Ferryman');
+    await press('Finish tour');
+
+    await press(/^Red Sails/);
+
+    expect(device.audioPlayer.playedTitles).toEqual(['The Ferryman', 'Red Sails']);
+  });
+
+  test('a tour is complete once every stop has been heard', async () => {
+    const { device } = await playStop('First Light', 'mist-tour');
+    await perform(() => device.audioPlayer.finishTrack());
+
+    await press('Finish tour');
+
+    expect(screen.getByText('Tour complete')).toBeVisible();
+  });
+
   test('an ended tour no longer offers to continue', async () => {
     await playStop('Red Sails');
     await press('Minimise player');
@@ -168,6 +186,16 @@ describe('Kids tour', () => {
     await press('Two');
 
     expect(screen.getByRole('img', { name: '1 of 2 stamps' })).toBeVisible();
+  });
+
+  test('the finish screen leads to the first missing stamp', async () => {
+    await playStop('Find the sun', 'detectives');
+    await press('Two');
+    await press('Finish tour');
+
+    await press('Find a missing stamp');
+
+    expect(screen.getByRole('heading', { name: 'Count the boats' })).toBeVisible();
   });
 
   test('"Start again" gives a sibling an empty stamp card', async () => {

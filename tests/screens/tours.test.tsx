@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeApiServer } from '../fakes/fake-api-server';
-import { FakeDevice } from '../fakes/fake-device';
-import { buildCatalog } from '../fixtures/catalog';
 import { perform, press, renderApp } from '../support/render-app';
+import { renderWithCatalog } from '../support/render-with-catalog';
 
 function listTourTitles() {
   return screen
@@ -61,11 +59,28 @@ describe('Tours', () => {
   });
 
   test('explains a museum without tours', async () => {
-    const server = new FakeApiServer(buildCatalog({ tours: [], stops: [] }));
-
-    await renderApp('/tours', new FakeDevice(server));
+    await renderWithCatalog('/tours', { tours: [], stops: [] });
 
     expect(screen.getByText('No tours yet')).toBeVisible();
+  });
+});
+
+describe('Tour Detail without a connection', () => {
+  test('warns that a tour is not downloaded', async () => {
+    const { device } = await renderApp('/tour/harbour-tour');
+
+    await perform(() => device.setOnline(false));
+
+    expect(screen.getByText(/this tour isn’t downloaded/)).toBeVisible();
+  });
+
+  test('shows no warning for a downloaded tour', async () => {
+    const { device } = await renderApp('/tour/harbour-tour');
+    await press(/^Download Harbour Stories/);
+
+    await perform(() => device.setOnline(false));
+
+    expect(screen.queryByText(/this tour isn’t downloaded/)).toBeNull();
   });
 });
 

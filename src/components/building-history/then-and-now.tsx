@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/badge';
 import { DragTrack } from '@/components/ui/drag-track';
 import { Icon } from '@/components/ui/icon';
 import { buildingStrings } from '@/i18n/player';
-import { getHistoricImage } from '@/lib/media/media-file';
+import { getHistoricImage, type ImageSize } from '@/lib/media/media-file';
 import { brandColors } from '@/theme/colors';
 import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { ColorSchemeContext } from '@/theme/use-theme';
@@ -14,8 +14,10 @@ import type { Stop } from '@/types/catalog';
 
 const ADJUST_STEP = 0.25;
 
+type Props = { stop: Stop; imageSize: ImageSize; style: StyleProp<ViewStyle> };
+
 /** Drag or tap to move the line between the historic picture and today's. */
-export function ThenAndNow({ stop, style }: { stop: Stop; style: StyleProp<ViewStyle> }) {
+export function ThenAndNow({ stop, imageSize, style }: Props) {
   const [fraction, setFraction] = useState(0.5);
   const [frameWidth, setFrameWidth] = useState(0);
   const thenLabel = String(stop.timelineYear ?? buildingStrings.then);
@@ -41,11 +43,16 @@ export function ThenAndNow({ stop, style }: { stop: Stop; style: StyleProp<ViewS
           onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
           style={[StyleSheet.absoluteFill, styles.content]}
         >
-          <CatalogImage image={stop} size="full" isDecorative style={StyleSheet.absoluteFill} />
+          <CatalogImage
+            image={stop}
+            size={imageSize}
+            isDecorative
+            style={StyleSheet.absoluteFill}
+          />
           <View style={[styles.historicWindow, { width: dividerPosition }]}>
             <CatalogImage
               image={getHistoricImage(stop)}
-              size="full"
+              size={imageSize}
               isDecorative
               style={{ width: frameWidth, flex: 1 }}
             />

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, type ScrollViewInstance, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -19,9 +20,10 @@ export function Timeline({ nowPlaying }: { nowPlaying: NowPlaying }) {
   const years = [...new Set(stops.flatMap(({ timelineYear }) => timelineYear ?? []))].sort(
     (left, right) => left - right,
   );
+  const currentYear = stop.timelineYear ?? -Infinity;
+  const scrollProps = useCenteredItem(years.indexOf(currentYear), years.length);
   if (years.length < 2) return null;
 
-  const currentYear = stop.timelineYear ?? -Infinity;
   function playYear(year: number): void {
     const firstStop = stops.find(({ timelineYear }) => timelineYear === year);
     if (firstStop) playback.playStop(nowPlaying, firstStop.id);
@@ -32,6 +34,7 @@ export function Timeline({ nowPlaying }: { nowPlaying: NowPlaying }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
+      {...scrollProps}
     >
       {years.map((year, index) => (
         <Touchable
@@ -75,6 +78,18 @@ export function Timeline({ nowPlaying }: { nowPlaying: NowPlaying }) {
       ))}
     </ScrollView>
   );
+}
+
+/** Scrolls one of a row's equally wide items into the centre, when they do not all fit. */
+function useCenteredItem(itemIndex: number, itemCount: number) {
+  const ref = useRef<ScrollViewInstance>(null);
+  const [contentWidth, setContentWidth] = useState(0);
+  const visibleWidth = useWindowDimensions().width - 2 * spacing.gutter;
+  useEffect(() => {
+    const centerX = ((itemIndex + 0.5) / itemCount) * contentWidth;
+    ref.current?.scrollTo({ x: Math.max(0, centerX - visibleWidth / 2), animated: false });
+  }, [itemIndex, itemCount, contentWidth, visibleWidth]);
+  return { ref, onContentSizeChange: (width: number) => setContentWidth(width) };
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { GoldIcon } from '@/components/ui/gold-icon';
 import { Text } from '@/components/ui/text';
+import { useTourActions } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import { useTourProgress } from '@/hooks/use-tours';
 import { commonStrings } from '@/i18n/common';
@@ -23,7 +24,9 @@ export function KidsFinishScreen({ content }: { content: TourContent }) {
   const { tour, stops } = content;
   const { playback } = useServices();
   const progress = useTourProgress(tour.id);
+  const { replaceWithStop } = useTourActions();
   const stampCount = stops.filter((stop) => hasStamp(progress, stop)).length;
+  const missedStop = stops.find((stop) => !hasStamp(progress, stop));
 
   function restartTour(): void {
     playback.restartTour(content);
@@ -34,27 +37,40 @@ export function KidsFinishScreen({ content }: { content: TourContent }) {
     <>
       <ScrollScreen>
         <View style={styles.celebration}>
-          <GoldIcon name="trophy" size={112} />
+          <GoldIcon name="trophy" size={96} />
           <Text role="heading" variant="heading" isCentered>
-            {stampCount === stops.length ? finishStrings.kidsTitle : finishStrings.kidsPartialTitle}
+            {missedStop ? finishStrings.kidsPartialTitle : finishStrings.kidsTitle}
           </Text>
           <Text isCentered>{finishStrings.kidsSummary(stampCount, stops.length, tour.title)}</Text>
           <Card isHighlighted style={styles.stamps}>
             <StampCard content={content} stampSize={STAMP_SIZE} />
           </Card>
         </View>
-        <Text variant="small" tone="secondaryText" isCentered>
-          {finishStrings.kidsRestartHint}
-        </Text>
+        {missedStop && (
+          <Button
+            label={finishStrings.kidsFindStamp}
+            icon="search"
+            onPress={() => replaceWithStop(content, missedStop.id)}
+          />
+        )}
         <Button
-          label={tourStrings.restart}
-          icon="refresh"
-          variant="outline"
-          onPress={restartTour}
+          label={commonStrings.done}
+          variant={missedStop ? 'outline' : 'primary'}
+          onPress={() => router.dismissTo('/tours')}
         />
-        <Button label={commonStrings.done} onPress={() => router.dismissTo('/tours')} />
+        <View>
+          <Text variant="small" tone="secondaryText" isCentered>
+            {finishStrings.kidsRestartHint}
+          </Text>
+          <Button
+            label={tourStrings.restart}
+            icon="refresh"
+            variant="plain"
+            onPress={restartTour}
+          />
+        </View>
       </ScrollScreen>
-      <Confetti />
+      {stampCount > 0 && <Confetti />}
     </>
   );
 }

@@ -19,28 +19,30 @@ import { StampCard } from './stamp-card';
 const STAMP_WIDTH_FRACTION = 0.12;
 // Wider than the adult frame, so that the question fits on the first screen.
 const FRAME_ASPECT_RATIO = 3 / 2;
+const MIN_LARGE_CONTROLS_WIDTH = 360;
 
 export function KidsPlayer({ nowPlaying }: { nowPlaying: NowPlaying }) {
   const { tour, stop } = nowPlaying;
   const progress = useTourProgress(tour.id);
+  const { width } = useWindowDimensions();
   return (
     <>
-      <StampCard
-        content={nowPlaying}
-        stampSize={useWindowDimensions().width * STAMP_WIDTH_FRACTION}
-      />
-      <StopVisual stop={stop} frameAspectRatio={FRAME_ASPECT_RATIO} />
+      <StampCard content={nowPlaying} stampSize={width * STAMP_WIDTH_FRACTION} />
+      <StopVisual key={stop.id} stop={stop} frameAspectRatio={FRAME_ASPECT_RATIO} />
       <PlaybackNotices stop={stop} />
       <View>
         <Text role="heading" variant="title" isCentered>
           {stop.title}
         </Text>
         <Scrubber durationSec={stop.durationSec} />
-        <TransportControls nowPlaying={nowPlaying} size="large" />
+        <TransportControls
+          nowPlaying={nowPlaying}
+          size={width >= MIN_LARGE_CONTROLS_WIDTH ? 'large' : 'regular'}
+        />
       </View>
       {stop.quizQuestion && (
         <QuestionCard
-          key={stop.id}
+          key={`question-${stop.id}`}
           question={stop.quizQuestion}
           isAnswered={hasStamp(progress, stop)}
         />

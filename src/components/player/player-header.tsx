@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/components/navigation/go-back';
+import { MAX_TITLE_SCALE } from '@/components/navigation/screen-header';
 import { StopList } from '@/components/tours/stop-list';
 import { TourProgressActions } from '@/components/tours/tour-progress-actions';
 import { IconButton } from '@/components/ui/icon-button';
@@ -30,10 +31,16 @@ export function PlayerHeader({ nowPlaying }: { nowPlaying: NowPlaying }) {
         onPress={goBack}
       />
       <View style={styles.titles}>
-        <Text variant="eyebrow" tone="accent" isCentered numberOfLines={2}>
+        <Text
+          variant="eyebrow"
+          tone="accent"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        >
           {tour.title}
         </Text>
-        <Text variant="caption" isCentered>
+        <Text variant="caption" isCentered maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {playerStrings.stopPosition(stopIndex + 1, stops.length)}
         </Text>
       </View>

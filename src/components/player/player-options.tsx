@@ -15,6 +15,9 @@ import type { Stop } from '@/types/catalog';
 
 import { SpeedChoices } from './speed-choices';
 
+// Icons and the speed's text differ in height, which would misalign their labels.
+const SYMBOL_HEIGHT = 24;
+
 export function PlayerOptions({ stop }: { stop: Stop }) {
   const { earpiece } = useServices();
   const { isAvailable, isEarpieceOn } = useStore(earpiece.store);
@@ -88,7 +91,7 @@ function OptionSwitch({ icon, isOn, onChange, ...props }: OptionSwitchProps) {
 function Option({ label, children, ...props }: TouchableProps & { label: string }) {
   return (
     <Touchable aria-label={label} style={styles.option} {...props}>
-      {children}
+      <View style={styles.symbol}>{children}</View>
       <Text variant="caption" tone={props['aria-checked'] ? 'accent' : 'secondaryText'} isCentered>
         {label}
       </Text>
@@ -111,4 +114,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,
   },
+  symbol: { minHeight: SYMBOL_HEIGHT, justifyContent: 'center' },
 });

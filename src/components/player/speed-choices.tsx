@@ -28,5 +28,5 @@ export function SpeedChoices({ onChosen }: { onChosen?(): void }) {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  choice: { flexGrow: 1, minWidth: '30%' },
+  choice: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.sm },
 });

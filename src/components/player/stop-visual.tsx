@@ -1,27 +1,37 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThenAndNow } from '@/components/building-history/then-and-now';
 import { CatalogImage } from '@/components/catalog/catalog-image';
+import { usePlaybackStatus } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
+import type { ImageSize } from '@/lib/media/media-file';
 import { radii, shadows } from '@/theme/metrics';
 import type { Stop } from '@/types/catalog';
 
 type Props = { stop: Stop; frameAspectRatio?: number };
 
-/** The stop's video, its then-and-now comparison, or its uncropped picture. */
+/** The stop's video, its then-and-now comparison, or its uncropped picture. Key it by stop. */
 export function StopVisual({ stop, frameAspectRatio = 4 / 3 }: Props) {
   const { Surface } = useServices().device.videoPlayer;
+  const imageSize = useImageSize();
 
   if (stop.mediaType === 'video') {
     return (
       <View style={[styles.picture, styles.video]}>
-        <CatalogImage image={stop} size="full" style={StyleSheet.absoluteFill} />
+        <CatalogImage image={stop} size={imageSize} style={StyleSheet.absoluteFill} />
         <Surface style={StyleSheet.absoluteFill} />
       </View>
     );
   }
   if (stop.historicImageUrl) {
-    return <ThenAndNow stop={stop} style={[styles.picture, { aspectRatio: frameAspectRatio }]} />;
+    return (
+      <ThenAndNow
+        stop={stop}
+        imageSize={imageSize}
+        style={[styles.picture, { aspectRatio: frameAspectRatio }]}
+      />
+    );
   }
 
   // The frame keeps one height, so that the controls stay in position from stop to stop.
@@ -30,9 +40,21 @@ export function StopVisual({ stop, frameAspectRatio = 4 / 3 }: Props) {
   const width = `${Math.min(1, aspectRatio / frameAspectRatio) * 100}%` as const;
   return (
     <View style={[styles.frame, { aspectRatio: frameAspectRatio }]}>
-      <CatalogImage image={stop} size="full" style={[styles.picture, { width, aspectRatio }]} />
+      <CatalogImage
+        image={stop}
+        size={imageSize}
+        style={[styles.picture, { width, aspectRatio }]}
+      />
     </View>
   );
+}
+
+/** On weak Wi-Fi the full picture would delay the sound, so it waits until that has started. */
+function useImageSize(): ImageSize {
+  const isLoading = usePlaybackStatus() === 'loading';
+  const [hasLoaded, setHasLoaded] = useState(!isLoading);
+  if (!isLoading && !hasLoaded) setHasLoaded(true);
+  return hasLoaded ? 'full' : 'thumbnail';
 }
 
 const styles = StyleSheet.create({

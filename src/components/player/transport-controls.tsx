@@ -14,7 +14,7 @@ import { usePlayToggle } from './use-play-toggle';
 
 const CONTROL_SIZES = {
   regular: { playButton: 72, button: 48, icon: 24 },
-  large: { playButton: 84, button: 49, icon: 30 },
+  large: { playButton: 84, button: 52, icon: 30 },
 };
 
 type Props = { nowPlaying: NowPlaying; size?: keyof typeof CONTROL_SIZES };

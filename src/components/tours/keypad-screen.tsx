@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useServices } from '@/hooks/use-services';
+import { useTourActions } from '@/hooks/use-playback';
 import { useToursOnShow } from '@/hooks/use-tours';
 import { keypadStrings } from '@/i18n/tours';
 import { radii, spacing } from '@/theme/metrics';
@@ -24,23 +23,21 @@ const DIGIT_ROWS = [
 
 export function KeypadScreen() {
   const styles = useStyles();
-  const { playback } = useServices();
+  const { replaceWithStop } = useTourActions();
   const [digits, setDigits] = useState('');
   const entries = useToursOnShow().flatMap((content) =>
     content.stops.map((stop) => ({ content, stop })),
   );
   const match = entries.find(({ stop }) => digits !== '' && stop.labelNumber === Number(digits));
-  const isDeadEnd =
+  const isUnmatchable =
     digits !== '' &&
     !match &&
     !entries.some(({ stop }) => String(stop.labelNumber).startsWith(digits));
-  const errorText = isDeadEnd ? keypadStrings.noMatch(digits) : null;
+  const errorText = isUnmatchable ? keypadStrings.noMatch(digits) : null;
   useAnnouncement(match?.stop.title ?? errorText);
 
   function playMatch(): void {
-    if (!match) return;
-    playback.playStop(match.content, match.stop.id);
-    router.replace('/player');
+    if (match) replaceWithStop(match.content, match.stop.id);
   }
 
   function renderDigitKey(digit: string) {

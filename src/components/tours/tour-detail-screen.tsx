@@ -7,11 +7,14 @@ import { HeroScreen } from '@/components/navigation/hero-screen';
 import { Button } from '@/components/ui/button';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
+import { useIsOnline } from '@/hooks/use-app-status';
 import { usePinLocation } from '@/hooks/use-pin-location';
 import { useTourActions } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
+import { useTourDownload } from '@/hooks/use-tour-download';
 import { useResumeStop, useTourProgress } from '@/hooks/use-tours';
 import { tourStrings } from '@/i18n/tours';
 import { joinDetails } from '@/lib/format/format-quantities';
@@ -33,6 +36,7 @@ export function TourDetailScreen({ content }: { content: TourContent }) {
   return (
     <HeroScreen
       image={tour}
+      title={tour.title}
       actions={
         stops.some((stop) => stop.pinId) && (
           <IconButton
@@ -70,6 +74,7 @@ export function TourDetailScreen({ content }: { content: TourContent }) {
         />
         <DownloadButton content={content} />
       </View>
+      <OfflineNotice tourId={tour.id} />
       <SectionHeader title={tourStrings.stopsHeading}>
         {heardCount > 0 && (
           <Text variant="small" tone="secondaryText">
@@ -85,6 +90,13 @@ export function TourDetailScreen({ content }: { content: TourContent }) {
       />
     </HeroScreen>
   );
+}
+
+function OfflineNotice({ tourId }: { tourId: string }) {
+  const isOnline = useIsOnline();
+  const download = useTourDownload(tourId);
+  if (isOnline || download?.installed) return null;
+  return <Notice icon="cloud-offline-outline" message={tourStrings.offlineNotice} />;
 }
 
 function DownloadFact({ content }: { content: TourContent }) {
