@@ -1,16 +1,7 @@
 import { expect } from '@playwright/test';
 
-import type { Catalog } from '@/types/catalog';
-
-import { API_URL } from '../support/addresses';
 import { test } from '../support/phone';
-
-async function fetchTourStops(tourId: string) {
-  const catalog: Catalog = await (await fetch(`${API_URL}/sync`)).json();
-  return catalog.stops
-    .filter((stop) => stop.tourId === tourId)
-    .sort((left, right) => left.order - right.order);
-}
+import { collectEveryStamp, fetchTourStops } from '../support/tours';
 
 test('a visitor picks a tour, seeks, moves on, and keeps listening on Home', async ({ phone }) => {
   await phone.openApp();
@@ -48,21 +39,32 @@ test('a downloaded tour plays every stop after a restart without a connection', 
     await phone.expectPositionToAdvance(stop.mediaType);
     await phone.press(stop === stops.at(-1) ? 'Finish tour' : 'Next stop');
   }
-  await expect(phone.findText('Tour complete')).toBeVisible();
+  await expect(phone.findText('End of the tour')).toBeVisible();
 });
 
 test('a child answers every question and collects every stamp', async ({ phone }) => {
-  const stops = await fetchTourStops('harbour-detectives');
-  await phone.openApp('/tour/harbour-detectives');
-  await phone.press('Start tour');
-
-  for (const stop of stops) {
-    const { options, correctIndex } = stop.quizQuestion!;
-    await phone.press(options[correctIndex]!);
-    await phone.press(stop === stops.at(-1) ? 'Finish tour' : /^Up next/);
-  }
+  await collectEveryStamp(phone, 'harbour-detectives');
 
   await expect(phone.findText('You collected 6 of 6 stamps on Harbour Detectives.')).toBeVisible();
+});
+
+test('the stop’s full picture waits until its sound has loaded', async ({ phone, page }) => {
+  const stop = (await fetchTourStops('harbour-stories-tour'))[4]!;
+  const soundRequest = page.waitForRequest(`**${stop.mediaUrl}`);
+  const soundAllowed = Promise.withResolvers<void>();
+  await page.route(`**${stop.mediaUrl}`, (route) =>
+    soundAllowed.promise.then(() => route.continue()),
+  );
+  const fullPicture = page.locator(`img[src$="${stop.imageUrl}"]`);
+  await phone.openApp('/tour/harbour-stories-tour');
+  await phone.press(new RegExp(`^${stop.title}`));
+  await soundRequest;
+  await expect(phone.findText('Loading…')).toBeVisible();
+  await expect(fullPicture).toHaveCount(0);
+
+  soundAllowed.resolve();
+
+  await expect(fullPicture).toBeVisible();
 });
 
 test('the preview panel raises the phone to the ear', async ({ phone, page }) => {

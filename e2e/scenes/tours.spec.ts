@@ -1,38 +1,28 @@
 import { expect } from '@playwright/test';
 
-import { API_URL } from '../support/addresses';
+import { removeContent } from '../support/catalog-changes';
 import type { Phone } from '../support/phone';
 import { defineScene } from '../support/scene';
+import {
+  answerQuestion,
+  collectEveryStamp,
+  fetchTourStops,
+  lengthenTours,
+  playStop,
+  seekToEnd,
+  startHarbourTour,
+} from '../support/tours';
 
-async function playStop(phone: Phone, tourId: string, labelNumber: number) {
-  await phone.openApp(`/tour/${tourId}`);
-  await phone.press(new RegExp(` · ${labelNumber} · `));
-  await phone.press('Forward 10 seconds');
+async function openStartedTour(phone: Phone) {
+  await startHarbourTour(phone);
+  await phone.press('Minimise player');
+  await phone.press('Close player');
 }
 
-async function startHarbourTour(phone: Phone) {
-  await playStop(phone, 'harbour-stories-tour', 102);
-  await phone.findControl('Position', 'slider').click({ position: { x: 335, y: 22 } });
-  await phone.press('Next stop');
-  await phone.press('Position', 'slider');
+async function typeStopNumber(phone: Phone, digits: string) {
+  await phone.openApp('/keypad');
+  for (const digit of digits) await phone.press(digit);
 }
-
-defineScene('first-launch-loading', async (phone) => {
-  await phone.page.route(`${API_URL}/sync*`, () => {});
-  await phone.openApp();
-  await expect(phone.findControl('Loading', 'progressbar')).toBeVisible();
-});
-
-defineScene('first-launch-offline', async (phone) => {
-  await phone.page.route(`${API_URL}/**`, (route) => route.abort());
-  await phone.openApp();
-  await expect(phone.findControl('Try again')).toBeVisible();
-});
-
-defineScene('not-found', async (phone) => {
-  await phone.openApp('/tour/absent');
-  await expect(phone.findControl('Go to Home')).toBeVisible();
-});
 
 defineScene('tours', async (phone) => {
   await phone.openApp('/tours');
@@ -44,77 +34,74 @@ defineScene('tours', async (phone) => {
   await phone.press('Back');
 });
 
-defineScene('tours-not-enough-space', async (phone) => {
+defineScene('tours-kids-offline', async (phone) => {
   await phone.openApp('/tours');
-  await phone.simulate({ freeMegabytes: 20 });
-  await phone.press(/^Download Harbour Stories/);
-});
-
-defineScene('tour-detail', async (phone) => {
-  await startHarbourTour(phone);
-  await phone.press('Minimise player');
-  await phone.press('Close player');
-});
-
-defineScene('player', startHarbourTour);
-
-defineScene('player-stop-list', async (phone) => {
-  await startHarbourTour(phone);
-  await phone.press('Stop list');
-});
-
-defineScene('player-speed', async (phone) => {
-  await startHarbourTour(phone);
-  await phone.press(/Speed$/);
-});
-
-defineScene('player-video', (phone) => playStop(phone, 'harbour-stories-tour', 104));
-
-defineScene('player-failed', async (phone) => {
-  await startHarbourTour(phone);
+  await phone.press('Kids', 'radio');
   await phone.simulate({ isOffline: true });
-  await phone.press('Previous stop');
+  await expect(phone.findText(/^Offline/)).toBeVisible();
 });
 
-defineScene('player-at-ear', async (phone) => {
-  await startHarbourTour(phone);
-  await phone.simulate({ isRaised: true });
-  await expect(phone.findText('Playing at your ear')).toBeVisible();
+defineScene('tours-empty', async (phone) => {
+  await removeContent(phone);
+  await phone.openApp('/tours');
+  await expect(phone.findText('No tours yet')).toBeVisible();
 });
 
-defineScene('player-building-history', (phone) => playStop(phone, 'building-history', 506));
+defineScene('tours-long-text', async (phone) => {
+  await lengthenTours(phone);
+  await phone.openApp('/tours');
+  await expect(phone.findControl('Displays', 'heading')).toBeVisible();
+});
 
-defineScene('player-kids', async (phone) => {
-  await playStop(phone, 'harbour-detectives', 701);
+defineScene('tour-detail', openStartedTour);
+
+defineScene('tour-detail-offline', async (phone) => {
+  await phone.openApp('/tour/building-history');
+  await expect(phone.findControl('Start tour')).toBeVisible();
+  await phone.simulate({ isOffline: true });
+});
+
+defineScene('tour-detail-long-text', async (phone) => {
+  await lengthenTours(phone);
+  await phone.openApp('/tour/harbour-detectives');
+  await expect(phone.findControl('Start tour')).toBeVisible();
+});
+
+defineScene('tour-restart', async (phone) => {
+  await openStartedTour(phone);
+  await phone.press('Start again');
 });
 
 defineScene('tour-finish', async (phone) => {
+  const stops = await fetchTourStops('building-history');
+  await playStop(phone, 'building-history', 501);
+  for (const stop of stops) {
+    await seekToEnd(phone);
+    await phone.press(stop === stops.at(-1) ? 'Finish tour' : 'Next stop');
+  }
+  await expect(phone.findText('Tour complete')).toBeVisible();
+});
+
+defineScene('tour-finish-missed-stops', async (phone) => {
   await playStop(phone, 'harbour-stories-tour', 110);
+  await seekToEnd(phone);
   await phone.press('Finish tour');
 });
 
-defineScene('tour-finish-kids', async (phone) => {
-  await playStop(phone, 'harbour-detectives', 706);
+defineScene('tour-finish-kids', (phone) => collectEveryStamp(phone, 'harbour-detectives'));
+
+defineScene('tour-finish-kids-missed-stamps', async (phone) => {
+  const lastStop = (await fetchTourStops('harbour-detectives')).at(-1)!;
+  await playStop(phone, 'harbour-detectives', lastStop.labelNumber);
+  await answerQuestion(phone, lastStop);
   await phone.press('Finish tour');
 });
 
-defineScene('keypad', async (phone) => {
+defineScene('keypad-empty', async (phone) => {
   await phone.openApp('/keypad');
-  for (const digit of '103') await phone.press(digit);
+  await expect(phone.findText('Type the number on the label')).toBeVisible();
 });
 
-defineScene('downloads-empty', async (phone) => {
-  await phone.openApp('/downloads');
-  await expect(phone.findText('No downloads yet')).toBeVisible();
-});
+defineScene('keypad', (phone) => typeStopNumber(phone, '103'));
 
-defineScene('downloads', async (phone) => {
-  await phone.openApp('/tours');
-  await phone.press(/^Download Harbour Stories/);
-  await expect(phone.findText(/Downloaded/)).toBeVisible();
-  await phone.simulate({ isOffline: true });
-  await phone.press(/^Download Colour and Form/);
-  await phone.press('You', 'tab');
-  await phone.press(/^Downloads/);
-  await expect(phone.findText('Download failed').last()).toBeVisible();
-});
+defineScene('keypad-no-match', (phone) => typeStopNumber(phone, '199'));
