@@ -23,13 +23,13 @@ export function useOwnActions(): QueuedAction[] {
   return useAccountState(useShallow(listOwnActions));
 }
 
-export type SignInReason = 'favourite' | 'comment';
+export type SignInParams = { reason: 'favourite' | 'comment'; artworkId: string };
 
 /**
  * Returns a function that opens Sign In. If the visitor returns to this screen signed in,
  * `onSignedIn` completes what they set out to do. It must keep its identity between renders.
  */
-export function useSignInPrompt(reason: SignInReason, onSignedIn: () => void): () => void {
+export function useSignInPrompt(params: SignInParams, onSignedIn: () => void): () => void {
   const { session } = useServices();
   const isAwaitingSignIn = useRef(false);
 
@@ -42,7 +42,7 @@ export function useSignInPrompt(reason: SignInReason, onSignedIn: () => void): (
 
   return () => {
     isAwaitingSignIn.current = true;
-    router.navigate({ pathname: '/sign-in', params: { reason } });
+    router.navigate({ pathname: '/sign-in', params });
   };
 }
 

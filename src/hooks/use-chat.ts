@@ -1,4 +1,7 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
+
+import { subscribeToResume } from '@/store/app-status-store';
 
 import { useServices } from './use-services';
 
@@ -9,4 +12,13 @@ export function useChat() {
   const isWaiting = pendingMessageId !== null;
   const isUnanswered = !isWaiting && messages.at(-1)?.role === 'user';
   return { messages, isWaiting, failure: isUnanswered ? failure : null };
+}
+
+/** Sends an unanswered question again when the connection or the visitor returns. */
+export function useReplyRetryOnResume(): void {
+  const { chat, appStatusStore } = useServices();
+  useEffect(
+    () => subscribeToResume(appStatusStore, () => void chat.requestReply()),
+    [chat, appStatusStore],
+  );
 }

@@ -30,8 +30,9 @@ export const signInStrings = {
     message: 'Sign in with an emailed code, then choose a new password.',
   },
   checkEmail: 'Check your email',
-  codeSent: (email: string, expiresInSec: number) =>
-    `We sent a 6-digit code to ${email}. It works for ${Math.round(expiresInSec / 60)} minutes.`,
+  codeSent: (email: string) => `Enter the code that we sent to\n${email}`,
+  codeLifetime: (expiresInSec: number) =>
+    `It works for ${Math.round(expiresInSec / 60)} minutes. Can’t find it? Look in your junk folder.`,
   code: '6-digit code',
   resend: 'Send a new code',
   resendIn: (remainingSec: number) => `Send a new code in ${remainingSec} s`,
@@ -65,19 +66,25 @@ export const profileStrings = {
   signOutAnyway: 'Sign out anyway',
   signOutTitle: 'Sign out?',
   signOutMessage:
-    'Your favourites and searches leave this phone and stay in your account. Works you scanned here stay unlocked.',
+    'Your favourites and searches stay in your account. They’re removed from this phone, along with your chat with the assistant.',
+  signedOut: 'Signed out',
   unsentWarning: (count: number) =>
     `${formatCount(count, 'change')} ${count === 1 ? 'hasn’t' : 'haven’t'} been sent yet and will be lost if you sign out now.`,
   deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteMessage:
-    'This removes your favourites, search history and membership link for good. Any comments you leave behind lose your name.',
+    'This removes your favourites and searches for good, and unlinks any membership. Comments stay, without your name.',
   deleteComments: 'Delete my comments too',
   confirmDelete: 'Delete for good',
   deleted: 'Account deleted',
 };
 
-export const youStrings = { assistant: 'Assistant', dineAndShop: 'Dine & Shop' };
+export const youStrings = {
+  assistant: 'Assistant',
+  dineAndShop: 'Dine & Shop',
+  openProfile: (displayName: string, email: string) =>
+    `${displayName}, ${email}. Open your profile`,
+};
 
 export const queueStrings = {
   pending: 'Pending',

@@ -10,6 +10,10 @@ export const favouriteStrings = {
     title: 'Tap the heart on any artwork',
     message: 'The works you save appear here, even when you’re offline.',
   },
+  loadFailed: {
+    title: 'Your favourites didn’t load',
+    message: 'They’re safe in your account. Check your connection and try again.',
+  },
   explore: 'Explore the collection',
   signedOut: {
     title: 'Keep the works you love',

@@ -8,6 +8,9 @@ export const membershipStrings = {
   cardTitle: 'Member card',
   qrCode: (memberNo: string) => `QR code of member number ${memberNo}`,
   renewHint: 'Your membership has expired. Renew it at the information desk.',
-  joinHint:
-    'Ask at the information desk about joining. Already a member? Give them this account’s email, and your card will appear here.',
+  joinHint: { label: 'Not a member', detail: 'Ask at the information desk about joining.' },
+  linkHint: {
+    label: 'Already joined?',
+    detail: 'Give the desk this account’s email, and your card will appear here.',
+  },
 };

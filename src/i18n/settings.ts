@@ -10,7 +10,25 @@ export const settingsStrings = {
   contactMessage: 'Questions, or something in the comments that worries you? Get in touch.',
   linkFailed: 'Couldn’t open that on this phone',
   privacy: 'Privacy',
-  privacySummary:
-    'Without an account, your searches and unlocked works stay on this phone. With one, the museum also keeps your email, name, favourites, comments, searches and unlocked works until you delete it. Questions for the assistant go to the museum, and crash reports help us fix faults. On Android, Google’s ML Kit reads codes on the phone and may send Google usage data, but no pictures.',
+  privacyNotes: {
+    guest: {
+      label: 'Without an account',
+      detail: 'Your searches and unlocked works stay on this phone.',
+    },
+    account: {
+      label: 'With an account',
+      detail:
+        'The museum keeps your email, name, favourites, comments, searches and unlocked works until you delete them.',
+    },
+    sentData: {
+      label: 'What else is sent',
+      detail: 'Your questions for the assistant, and crash reports that help us fix faults.',
+    },
+    mlKit: {
+      label: 'Scanning codes',
+      detail:
+        'Google’s ML Kit reads them on this phone. It may send Google usage data, but no pictures.',
+    },
+  },
   privacyPolicy: 'Privacy policy',
 };

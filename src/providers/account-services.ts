@@ -12,12 +12,15 @@ import { revokeToken } from '@/services/auth.service';
 import { subscribeToResume } from '@/store/app-status-store';
 
 import { createResourceSyncers, sendQueuedAction } from './account-requests';
+import type { AssistantServices } from './assistant-services';
 import type { CollectionServices } from './collection-services';
 import type { CoreServices } from './core-services';
 
 type AccountServices = Awaited<ReturnType<typeof loadAccountServices>>;
 
-export async function loadAccountServices(services: CoreServices & CollectionServices) {
+export async function loadAccountServices(
+  services: CoreServices & CollectionServices & AssistantServices,
+) {
   const { device, apiClient, queryClient, unlocksStore, searchHistoryStore } = services;
   const accountStore = new AccountStore(device);
   await accountStore.loadStoredState();
@@ -33,6 +36,8 @@ export async function loadAccountServices(services: CoreServices & CollectionSer
       searchHistoryStore.setState(EMPTY_SEARCH_HISTORY);
       queryClient.removeQueries({ queryKey: userQueryKeys.all(userId) });
       commentDrafts.clear();
+      services.chat.clearHistory();
+      services.chatDraftStore.setState({ text: '' });
     },
   });
   const requestServices = { ...services, accountStore, session };
@@ -55,6 +60,7 @@ export function startAccountServices(
   services: CoreServices & CollectionServices & AccountServices,
 ): Unsubscribe[] {
   const { device, accountStore, session, offlineQueue, accountSync, toastStore } = services;
+  const { unlocksStore, searchHistoryStore } = services;
   session.deleteOrphanedToken().catch(device.reportError);
   accountSync.start();
   return [
@@ -64,8 +70,12 @@ export function startAccountServices(
     }),
     subscribeToResume(services.appStatusStore, () => accountSync.requestRefresh()),
     // The server lists a favourite of an exclusive work only once that work is unlocked.
-    services.unlocksStore.subscribe(() => accountSync.requestSync('unlocks', 'favourites')),
-    services.searchHistoryStore.subscribe(() => accountSync.requestSync('searchHistory')),
+    unlocksStore.subscribe(() => accountSync.requestSync('unlocks', 'favourites')),
+    searchHistoryStore.subscribe(({ deletions }) => {
+      if (accountStore.getState().profile) accountSync.requestSync('searchHistory');
+      // No account holds a guest's searches, so the deleted text has no reason to stay.
+      else if (deletions.length > 0) searchHistoryStore.setState({ deletions: [] });
+    }),
     offlineQueue.subscribeToAdditions(() => accountSync.requestSync()),
     offlineQueue.subscribeToRefusals(({ kind }) => {
       // A deletion is refused only if the comment does not exist.

@@ -20,7 +20,7 @@ export async function loadAppServices(device: Device) {
   ]);
   const [downloads, account] = await Promise.all([
     loadDownloadServices({ ...core, ...playback }),
-    loadAccountServices({ ...core, ...collection }),
+    loadAccountServices({ ...core, ...collection, ...assistant }),
   ]);
   return { ...core, ...playback, ...collection, ...assistant, ...downloads, ...account };
 }

@@ -4,6 +4,8 @@ import { loadChatDraftStore, loadChatHistoryStore } from '@/store/chat-store';
 
 import type { CoreServices } from './core-services';
 
+export type AssistantServices = Awaited<ReturnType<typeof loadAssistantServices>>;
+
 export async function loadAssistantServices({ device, apiClient }: CoreServices) {
   const [chatHistoryStore, chatDraftStore] = await Promise.all([
     loadChatHistoryStore(device),

@@ -4,11 +4,12 @@ import { REQUEST_TIMEOUT_MS } from '@/lib/api/api-client';
 import { MAX_MESSAGE_LENGTH, MAX_STORED_MESSAGE_COUNT } from '@/lib/assistant/chat-state';
 
 import { buildRefusal } from '../fakes/fake-api-server';
+import { resumeApp } from '../support/account-screens';
 import { perform, press, renderApp } from '../support/render-app';
 
 const QUESTION = 'Is there a cloakroom?';
 const REPLY = 'The cloakroom is on Floor 1.';
-const COMPOSER_LABEL = 'Ask about your visit';
+const COMPOSER_LABEL = 'Ask a question';
 
 async function renderAssistant(screenLinks?: unknown[]) {
   const app = await renderApp('/assistant');
@@ -35,6 +36,16 @@ test('acceptance check 12: in airplane mode, sending a message shows "Assistant 
 
   expect(screen.getByText('Assistant needs a connection')).toBeVisible();
   expect(screen.getByText(QUESTION)).toBeVisible();
+});
+
+test('a question that was asked offline is answered on reconnection', async () => {
+  const { device } = await renderAssistant();
+  await perform(() => device.setOnline(false));
+  await sendQuestion();
+
+  await perform(() => device.setOnline(true));
+
+  expect(screen.getByText(REPLY)).toBeVisible();
 });
 
 test('a question gets its reply', async () => {
@@ -108,6 +119,18 @@ test('a link card opens its screen', async () => {
   await press(/^Harbour Detectives, Kids tour/);
 
   expect(app.getPathname()).toBe('/tour/detectives');
+});
+
+test('the card of an event disappears when the event ends', async () => {
+  const { device } = await renderAssistant([{ screen: 'event', id: 'ink-class' }]);
+  await sendQuestion();
+  const card = { name: 'Ink painting for beginners, Mon 11 Jan · 14:00' };
+  expect(screen.getByRole('button', card)).toBeVisible();
+
+  jest.setSystemTime(new Date('2027-01-11T15:31:00Z'));
+  await resumeApp(device);
+
+  expect(screen.queryByRole('button', card)).toBeNull();
 });
 
 test.each([

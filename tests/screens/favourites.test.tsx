@@ -6,9 +6,10 @@ import {
   ARTWORK_URL,
   renderAsGuest,
   renderSignedIn,
+  resumeApp,
   signInWithPassword,
 } from '../support/account-screens';
-import { listFavouriteIds } from '../support/accounts';
+import { listFavouriteIds, startSession } from '../support/accounts';
 import { perform, press } from '../support/render-app';
 
 const EMPTY_TITLE = 'Tap the heart on any artwork';
@@ -50,6 +51,29 @@ test('without favourites, the screen says how to add one', async () => {
   expect(screen.getByText(EMPTY_TITLE)).toBeVisible();
 });
 
+test('on a new phone, the empty state waits for the account’s favourites', async () => {
+  const { services, server } = await renderAsGuest('/favourites');
+  server.delayMs = 1000;
+
+  await perform(() => startSession({ ...services, server }, visitor));
+  expect(screen.queryByText(EMPTY_TITLE)).toBeNull();
+
+  await perform(() => {}, 2000);
+  expect(screen.getByText(EMPTY_TITLE)).toBeVisible();
+});
+
+test('favourites that failed to load on a new phone can be retried', async () => {
+  const { services, server } = await renderAsGuest('/favourites');
+  server.network = 'captivePortal';
+  await perform(() => startSession({ ...services, server }, visitor));
+  expect(screen.getByText('Your favourites didn’t load')).toBeVisible();
+  server.network = 'online';
+
+  await press('Try again');
+
+  expect(screen.getByText(EMPTY_TITLE)).toBeVisible();
+});
+
 test('a favourite is removed from the grid', async () => {
   const { server } = await renderFavouritesWithRedSails();
 
@@ -87,7 +111,7 @@ test('a favourite is never a way into a locked work', async () => {
   const favourites = [{ artworkId: 'cat', createdAt: visitor.createdAt }];
   server.replyOnce('GET /favourites', { status: 200, body: { favourites } });
 
-  await perform(() => [device.setForeground(false), device.setForeground(true)]);
+  await resumeApp(device);
 
   expect(screen.getByText(EMPTY_TITLE)).toBeVisible();
 });

@@ -10,6 +10,14 @@ import { perform, press } from '../support/render-app';
 
 const CARD_LABEL = /^Meridian Gallery, Patron, Amara Okafor, P-001926/;
 
+test('the visitor’s name on You opens the profile', async () => {
+  const app = await renderSignedIn('/you');
+
+  await press(/^Sam Rivera/);
+
+  expect(app.getPathname()).toBe('/profile');
+});
+
 describe('membership', () => {
   test.each<[Membership['expiresOn'], string]>([
     ['2027-01-11', 'Valid until 11 Jan 2027'],
@@ -138,7 +146,7 @@ describe('deleting the account', () => {
     return app;
   }
 
-  test('it signs out, and leaves the comments', async () => {
+  test('it removes the account and signs out', async () => {
     const { server } = await openDeletionDialog();
 
     await press('Delete for good');
@@ -146,7 +154,23 @@ describe('deleting the account', () => {
     expect(screen.getByText('Account deleted')).toBeOnTheScreen();
     expect(screen.queryByText(visitor.email)).toBeNull();
     expect(server.accounts.findByEmail(visitor.email)).toBeUndefined();
+  });
+
+  test('it leaves the comments by default', async () => {
+    const { server } = await openDeletionDialog();
+
+    await press('Delete for good');
+
     expect(listCommentBodies(server)).toEqual(['Mine']);
+  });
+
+  test('it clears the assistant’s conversation', async () => {
+    const { services } = await openDeletionDialog();
+    await perform(() => services.chat.sendQuestion('Private question'));
+
+    await press('Delete for good');
+
+    expect(services.chatHistoryStore.getState().messages).toEqual([]);
   });
 
   test('it deletes the comments on request', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { press, renderApp } from '../support/render-app';
 
@@ -11,18 +12,22 @@ test('the appearance survives a restart', async () => {
   expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
 });
 
-test('the playback controls change the player’s preferences', async () => {
+test.each([
+  [/^Raise to ear/, 'switch', { isRaiseToEarEnabled: false }],
+  [/^Auto-play/, 'switch', { isAutoAdvanceEnabled: true }],
+  ['1.5×', 'radio', { playbackRate: 1.5 }],
+] as const)('pressing %s, a %s, sets %j', async (name, role, expectedPreferences) => {
   const { services } = await renderApp('/settings');
 
-  await press(/^Raise to ear/, 'switch');
-  await press(/^Auto-play/, 'switch');
-  await press('1.5×', 'radio');
+  await press(name, role);
 
-  expect(services.preferencesStore.getState()).toMatchObject({
-    isRaiseToEarEnabled: false,
-    isAutoAdvanceEnabled: true,
-    playbackRate: 1.5,
-  });
+  expect(services.preferencesStore.getState()).toMatchObject(expectedPreferences);
+});
+
+test('only Android discloses ML Kit, which only its scanner uses', async () => {
+  await renderApp('/settings');
+
+  expect(screen.queryAllByText(/ML Kit/)).toHaveLength(Platform.OS === 'android' ? 1 : 0);
 });
 
 test.each([

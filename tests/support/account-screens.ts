@@ -40,3 +40,10 @@ export async function postComment(body: string): Promise<void> {
   await fillField('Your comment', body);
   await press('Post comment');
 }
+
+export async function resumeApp(device: FakeDevice): Promise<void> {
+  await perform(() => {
+    device.setForeground(false);
+    device.setForeground(true);
+  });
+}

@@ -27,7 +27,7 @@ type Props = {
 };
 
 export function CodeForm({ sentCode, onCodeSent, onSignedIn, onChangeEmail }: Props) {
-  const { email, resendAtMs } = sentCode;
+  const { email, expiresInSec, resendAtMs } = sentCode;
   const signIn = useSignInMutation();
   const requestCode = useRequestCodeMutation();
   const resendWaitSec = useCountdown(resendAtMs);
@@ -67,6 +67,7 @@ export function CodeForm({ sentCode, onCodeSent, onSignedIn, onChangeEmail }: Pr
         control={control}
         name="code"
         label={signInStrings.code}
+        hint={signInStrings.codeLifetime(expiresInSec)}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -32,7 +32,7 @@ export function DeleteAccountButton({ userId }: { userId: string }) {
 }
 
 function DeleteAccountDialog({ userId, onCancel }: { userId: string; onCancel(): void }) {
-  const [deleteComments, setDeleteComments] = useState(false);
+  const [shouldDeleteComments, setShouldDeleteComments] = useState(false);
   const deleteAccount = useDeleteAccountMutation(userId);
   return (
     <ConfirmDialog
@@ -41,17 +41,17 @@ function DeleteAccountDialog({ userId, onCancel }: { userId: string; onCancel():
       confirmLabel={profileStrings.confirmDelete}
       isDestructive
       isBusy={deleteAccount.isPending}
-      onConfirm={() => deleteAccount.mutate({ deleteComments })}
+      onConfirm={() => deleteAccount.mutate({ deleteComments: shouldDeleteComments })}
       onCancel={onCancel}
     >
       <Touchable
         role="checkbox"
         aria-label={profileStrings.deleteComments}
-        aria-checked={deleteComments}
-        onPress={() => setDeleteComments(!deleteComments)}
+        aria-checked={shouldDeleteComments}
+        onPress={() => setShouldDeleteComments(!shouldDeleteComments)}
         style={styles.checkbox}
       >
-        <Icon name={deleteComments ? 'checkbox' : 'square-outline'} size={26} tone="accent" />
+        <Icon name={shouldDeleteComments ? 'checkbox' : 'square-outline'} size={26} tone="accent" />
         <Text style={styles.checkboxLabel}>{profileStrings.deleteComments}</Text>
       </Touchable>
       <RequestErrorText error={deleteAccount.error} />

@@ -12,11 +12,12 @@ import { EmailField } from './form-field';
 
 type Props = {
   initialEmail: string;
+  isSignUpOffered: boolean;
   onCodeSent(sentCode: SentCode): void;
   onUsePassword(email: string): void;
 };
 
-export function EmailForm({ initialEmail, onCodeSent, onUsePassword }: Props) {
+export function EmailForm({ initialEmail, isSignUpOffered, onCodeSent, onUsePassword }: Props) {
   const requestCode = useRequestCodeMutation();
   const { control, handleSubmit, setError, getValues } = useForm({
     resolver: zodResolver(emailFormSchema),
@@ -43,9 +44,11 @@ export function EmailForm({ initialEmail, onCodeSent, onUsePassword }: Props) {
         isBusy={requestCode.isPending}
         onPress={() => submit()}
       />
-      <Text variant="small" tone="secondaryText" isCentered>
-        {signInStrings.newHere}
-      </Text>
+      {isSignUpOffered && (
+        <Text variant="small" tone="secondaryText" isCentered>
+          {signInStrings.newHere}
+        </Text>
+      )}
       <Button
         label={signInStrings.usePassword}
         variant="plain"

@@ -33,7 +33,7 @@ export function FormField<Values extends FieldValues>({
   } = useController({ control, name });
   const error = fieldState.error?.message;
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, props.variant !== 'pill' && styles.formField]}>
       <TextField
         ref={ref}
         value={value}
@@ -87,4 +87,7 @@ export function PasswordField<Values extends FieldValues>(props: Props<Values>) 
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  field: { gap: spacing.sm },
+  formField: { marginBottom: spacing.sm },
+});

@@ -22,6 +22,7 @@ export function IdentityCard({ profile }: { profile: Profile }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1 },
+  // Long or large text moves below the avatar, where it has the card's whole width.
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  texts: { flexShrink: 1 },
 });

@@ -5,16 +5,16 @@ import { goBack } from '@/components/navigation/go-back';
 import { ScrollScreen } from '@/components/navigation/screen';
 import { Button } from '@/components/ui/button';
 import type { SentCode } from '@/hooks/mutations/use-auth-mutations';
-import { useAccountState, useProfile } from '@/hooks/use-account';
+import { type SignInParams, useAccountState, useProfile } from '@/hooks/use-account';
 import { signInStrings } from '@/i18n/account';
 
 import { CodeForm } from './code-form';
 import { EmailForm } from './email-form';
 import { FormHeading } from './form-heading';
-import { MuseumBanner } from './museum-banner';
 import { NameForm } from './name-form';
 import { NewPasswordForm } from './new-password-form';
 import { PasswordForm } from './password-form';
+import { SignInBanner } from './sign-in-banner';
 
 type Step =
   | { name: 'email'; email: string; isPasswordReset: boolean }
@@ -41,7 +41,6 @@ function SignInSteps() {
     email: profile?.email ?? '',
     isPasswordReset: false,
   });
-  const invitation = useInvitation();
   const askEmail = (email: string, isPasswordReset: boolean) =>
     setStep({ name: 'email', email, isPasswordReset });
   const skipButton = <Button label={signInStrings.skip} variant="plain" onPress={goBack} />;
@@ -51,14 +50,15 @@ function SignInSteps() {
       const { email, isPasswordReset } = step;
       return (
         <>
-          <MuseumBanner />
+          <SignInBanner />
           {isPasswordReset ? (
             <FormHeading icon="key" {...signInStrings.resetPassword} />
           ) : (
-            invitation
+            <ReasonHeading />
           )}
           <EmailForm
             initialEmail={email}
+            isSignUpOffered={!isPasswordReset && !profile}
             onCodeSent={(sentCode) => setStep({ name: 'code', sentCode, isPasswordReset })}
             onUsePassword={(typedEmail) => setStep({ name: 'password', email: typedEmail })}
           />
@@ -68,7 +68,7 @@ function SignInSteps() {
     case 'password':
       return (
         <>
-          {invitation}
+          <ReasonHeading />
           <PasswordForm
             initialEmail={step.email}
             onSignedIn={goBack}
@@ -79,7 +79,7 @@ function SignInSteps() {
       );
     case 'code': {
       const { sentCode, isPasswordReset } = step;
-      const message = signInStrings.codeSent(sentCode.email, sentCode.expiresInSec);
+      const message = signInStrings.codeSent(sentCode.email);
       return (
         <>
           <FormHeading icon="mail" title={signInStrings.checkEmail} message={message} />
@@ -129,9 +129,9 @@ function SignInSteps() {
 }
 
 /** Says why the visitor is here. */
-function useInvitation() {
-  const { reason } = useLocalSearchParams<{ reason?: string }>();
-  // Fixed at opening, so that the heading does not change while the screen closes.
+function ReasonHeading() {
+  const { reason } = useLocalSearchParams<Partial<SignInParams>>();
+  // Fixed when it mounts, so that the heading does not change while the screen closes.
   const [wasSessionExpired] = useState(useAccountState((state) => state.isSessionExpired));
   if (wasSessionExpired) return <FormHeading icon="time" {...signInStrings.expired} />;
   if (reason === 'favourite')

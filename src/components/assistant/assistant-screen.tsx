@@ -2,14 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '@/components/navigation/screen';
-import { ChipRow } from '@/components/ui/chip';
 import { ConfirmDialog } from '@/components/ui/confirm-dialog';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsOnline } from '@/hooks/use-app-status';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { useChat } from '@/hooks/use-chat';
+import { useChat, useReplyRetryOnResume } from '@/hooks/use-chat';
 import { useIsKeyboardVisible } from '@/hooks/use-is-keyboard-visible';
 import { useServices } from '@/hooks/use-services';
 import { assistantStrings } from '@/i18n/assistant';
@@ -17,7 +16,7 @@ import { spacing } from '@/theme/metrics';
 
 import { Composer } from './composer';
 import { Conversation } from './conversation';
-import { SuggestedQuestions } from './suggested-questions';
+import { SuggestionChips } from './suggested-questions';
 import { Welcome } from './welcome';
 
 export function AssistantScreen() {
@@ -27,6 +26,7 @@ export function AssistantScreen() {
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = useBottomInset();
   useAnnouncement(isOnline ? null : assistantStrings.offline);
+  useReplyRetryOnResume();
 
   return (
     <Screen title={assistantStrings.title} actions={hasMessages && <ClearButton />}>
@@ -36,11 +36,7 @@ export function AssistantScreen() {
         style={[styles.footer, { paddingBottom: isKeyboardVisible ? spacing.sm : bottomInset }]}
       >
         {!isOnline && <Notice icon="cloud-offline-outline" message={assistantStrings.offline} />}
-        {isOnline && hasMessages && !isWaiting && !isKeyboardVisible && (
-          <ChipRow role="group" label={assistantStrings.suggestionsLabel}>
-            <SuggestedQuestions />
-          </ChipRow>
-        )}
+        {isOnline && hasMessages && !isWaiting && !isKeyboardVisible && <SuggestionChips />}
         <Composer />
       </View>
     </Screen>

@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { GoldIcon } from '@/components/ui/gold-icon';
+import { Icon } from '@/components/ui/icon';
 import { TextField } from '@/components/ui/text-field';
 import { Touchable } from '@/components/ui/touchable';
 import { useChat } from '@/hooks/use-chat';
@@ -9,15 +10,17 @@ import { useServices } from '@/hooks/use-services';
 import { assistantStrings } from '@/i18n/assistant';
 import { MAX_MESSAGE_LENGTH } from '@/lib/assistant/chat-state';
 import { countCharacters } from '@/lib/format/count-characters';
-import { sizes, spacing } from '@/theme/metrics';
+import { radii, sizes, spacing } from '@/theme/metrics';
+import { createStylesHook } from '@/theme/use-theme';
 
 export function Composer() {
+  const styles = useStyles();
   const { chat, chatDraftStore } = useServices();
   const { isWaiting } = useChat();
   const text = useStore(chatDraftStore, (draft) => draft.text);
-  const length = countCharacters(text.trim());
-  const isTooLong = length > MAX_MESSAGE_LENGTH;
-  const canSend = length > 0 && !isTooLong && !isWaiting;
+  const characterCount = countCharacters(text.trim());
+  const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
+  const canSend = characterCount > 0 && !isTooLong && !isWaiting;
 
   function sendDraft() {
     if (!canSend) return;
@@ -33,7 +36,9 @@ export function Composer() {
           label={assistantStrings.composerLabel}
           placeholder={assistantStrings.composerLabel}
           value={text}
-          error={isTooLong ? assistantStrings.tooLong(length, MAX_MESSAGE_LENGTH) : undefined}
+          error={
+            isTooLong ? assistantStrings.tooLong(characterCount, MAX_MESSAGE_LENGTH) : undefined
+          }
           enterKeyHint="send"
           submitBehavior="submit"
           onChangeText={(newText) => chatDraftStore.setState({ text: newText })}
@@ -41,13 +46,27 @@ export function Composer() {
         />
       </View>
       <Touchable aria-label={assistantStrings.send} disabled={!canSend} onPress={sendDraft}>
-        <GoldIcon name="arrow-up" size={sizes.button} />
+        {canSend ? (
+          <GoldIcon name="arrow-up" size={sizes.button} />
+        ) : (
+          <View style={styles.disabledButton}>
+            <Icon name="arrow-up" size={sizes.button / 2} />
+          </View>
+        )}
       </Touchable>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   field: { flex: 1 },
-});
+  disabledButton: {
+    width: sizes.button,
+    height: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.track,
+  },
+}));

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsOnline } from '@/hooks/use-app-status';
 import { useChat } from '@/hooks/use-chat';
 import { assistantStrings } from '@/i18n/assistant';
 import { spacing } from '@/theme/metrics';
@@ -12,6 +13,7 @@ import { TypingIndicator } from './typing-indicator';
 
 export function Conversation() {
   const { messages, isWaiting, failure } = useChat();
+  const isOnline = useIsOnline();
   const lastMessage = messages.at(-1);
   const [initialMessageId] = useState(lastMessage?.id);
   const hasNewMessage = lastMessage?.id !== initialMessageId;
@@ -53,7 +55,7 @@ export function Conversation() {
         </View>
       ))}
       {isWaiting && <TypingIndicator />}
-      {failure && <RetryLine failure={failure} />}
+      {failure && isOnline && <RetryLine failure={failure} />}
     </ScrollView>
   );
 }

@@ -6,7 +6,7 @@ import { spacing } from '@/theme/metrics';
 
 const BULLET = '•';
 
-/** Shows each line as a paragraph, and hangs the lines that start with a bullet. */
+/** Shows each line as a paragraph. One that starts with a bullet hangs, and a lead-in is bolder. */
 export function ReplyText({ text }: { text: string }) {
   return text
     .split('\n')
@@ -22,7 +22,12 @@ export function ReplyText({ text }: { text: string }) {
           </Text>
         </View>
       ) : (
-        <Text key={index} selectable accessibilityHint={assistantStrings.speakers.assistant}>
+        <Text
+          key={index}
+          variant={line.endsWith(':') ? 'label' : 'body'}
+          selectable
+          accessibilityHint={assistantStrings.speakers.assistant}
+        >
           {line}
         </Text>
       ),

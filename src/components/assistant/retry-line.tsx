@@ -28,6 +28,12 @@ export function RetryLine({ failure }: { failure: ChatFailure }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  message: { flex: 1, textAlign: 'right' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+  },
+  message: { flexShrink: 1, textAlign: 'right' },
 });

@@ -6,13 +6,13 @@ import { useCatalog } from '@/hooks/use-catalog';
 import { assistantStrings } from '@/i18n/assistant';
 import { spacing } from '@/theme/metrics';
 
-import { SuggestedQuestions } from './suggested-questions';
+import { SuggestionList } from './suggested-questions';
 
 export function Welcome() {
   const { museum } = useCatalog();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <GoldIcon name="chatbubble-ellipses-outline" size={72} />
+      <GoldIcon name="chatbubble-ellipses-outline" size={64} />
       <Text role="heading" variant="title" isCentered>
         {assistantStrings.welcome.title}
       </Text>
@@ -20,7 +20,7 @@ export function Welcome() {
         {assistantStrings.welcome.message(museum.name)}
       </Text>
       <View role="group" aria-label={assistantStrings.suggestionsLabel} style={styles.suggestions}>
-        <SuggestedQuestions />
+        <SuggestionList />
       </View>
     </ScrollView>
   );
@@ -32,14 +32,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    padding: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
   },
-  suggestions: {
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    marginTop: spacing.md,
-  },
+  suggestions: { alignSelf: 'stretch', marginTop: spacing.sm },
 });

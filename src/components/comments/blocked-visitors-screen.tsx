@@ -53,14 +53,17 @@ function BlockedVisitorList({ userId }: { userId: string }) {
         {query.data.map(({ userId: blockedUserId, displayName }) => (
           <View key={blockedUserId} style={styles.row}>
             <Avatar displayName={displayName} size="small" />
-            <Text style={styles.name}>{displayName}</Text>
-            <Button
-              label={blockStrings.unblock}
-              aria-label={blockStrings.unblockVisitor(displayName)}
-              variant="plain"
-              isBusy={unblock.isPending && unblock.variables === blockedUserId}
-              onPress={() => unblock.mutate(blockedUserId)}
-            />
+            <View style={styles.content}>
+              <Text style={styles.name}>{displayName}</Text>
+              <Button
+                label={blockStrings.unblock}
+                aria-label={blockStrings.unblockVisitor(displayName)}
+                variant="plain"
+                isBusy={unblock.isPending && unblock.variables === blockedUserId}
+                onPress={() => unblock.mutate(blockedUserId)}
+                style={styles.button}
+              />
+            </View>
           </View>
         ))}
       </ListGroup>
@@ -73,8 +76,18 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  name: { flex: 1, minWidth: 0 },
+  // The button moves below a name that leaves it no room.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  name: { flexShrink: 1 },
+  button: { paddingHorizontal: 0, borderRadius: 0 },
 });

@@ -11,6 +11,7 @@ import { useServices } from '@/hooks/use-services';
 import { commentStrings } from '@/i18n/comments';
 import { commentFormSchema, MAX_COMMENT_LENGTH } from '@/lib/account/form-schemas';
 import { countCharacters } from '@/lib/format/count-characters';
+import { spacing } from '@/theme/metrics';
 
 const COUNTER_THRESHOLD = 400;
 // About five lines, after which the text scrolls, so that Post stays above the keyboard.
@@ -65,6 +66,7 @@ export function CommentComposer({ artworkId, ref }: Props) {
             iconSize={20}
             disabled={characterCount === 0 || formState.isSubmitting}
             onPress={() => submit()}
+            style={styles.postButton}
           />
         }
       />
@@ -83,5 +85,7 @@ export function CommentComposer({ artworkId, ref }: Props) {
 
 const styles = StyleSheet.create({
   input: { maxHeight: MAX_INPUT_HEIGHT },
-  counter: { alignSelf: 'flex-end' },
+  // Centred on one line of text, and beside the last of several.
+  postButton: { alignSelf: 'flex-end', marginBottom: spacing.xs - 1 },
+  counter: { alignSelf: 'flex-end', marginTop: -spacing.sm },
 });

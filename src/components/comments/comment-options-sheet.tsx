@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
+import { Avatar } from '@/components/account/avatar';
 import { RequestErrorText } from '@/components/account/request-error-text';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
@@ -9,6 +11,7 @@ import { useToast } from '@/hooks/use-toast';
 import { signInStrings } from '@/i18n/account';
 import { blockStrings, commentStrings } from '@/i18n/comments';
 import type { Toast } from '@/store/toast-store';
+import { spacing } from '@/theme/metrics';
 import type { ArtworkComment, ReportReason } from '@/types/account';
 
 const REPORT_REASONS: ReportReason[] = ['offensive', 'spam', 'other'];
@@ -51,9 +54,7 @@ function ModerationOptions({ userId, comment, onClose }: Props & { userId: strin
 
   return (
     <>
-      <Text tone="secondaryText" numberOfLines={2}>
-        {comment.body}
-      </Text>
+      <CommentExcerpt comment={comment} />
       <RequestErrorText error={report.error ?? block.error} />
       {REPORT_REASONS.map((reason) => (
         <Button
@@ -82,3 +83,22 @@ function ModerationOptions({ userId, comment, onClose }: Props & { userId: strin
     </>
   );
 }
+
+function CommentExcerpt({ comment: { displayName, body } }: { comment: ArtworkComment }) {
+  return (
+    <View style={styles.excerpt}>
+      <Avatar displayName={displayName} size="small" />
+      <View style={styles.excerptTexts}>
+        <Text variant="smallLabel">{displayName}</Text>
+        <Text variant="small" tone="secondaryText" numberOfLines={2}>
+          {body}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  excerpt: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
+  excerptTexts: { flex: 1 },
+});

@@ -18,7 +18,7 @@ export function CommentsSection({ artworkId }: { artworkId: string }) {
   const profile = useProfile();
   const composerRef = useRef<ComposerHandle>(null);
   const focusComposer = useCallback(() => composerRef.current?.focus(), []);
-  const promptSignIn = useSignInPrompt('comment', focusComposer);
+  const promptSignIn = useSignInPrompt({ reason: 'comment', artworkId }, focusComposer);
 
   return (
     <View style={styles.section}>
@@ -59,6 +59,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: sizes.button / 2,
     borderWidth: 1,
     borderColor: colors.border,

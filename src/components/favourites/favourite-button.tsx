@@ -22,7 +22,7 @@ export function FavouriteButton({ artworkId }: { artworkId: string }) {
     const isStored = await changeQueue((queue) => queue.setFavourite(artworkId, true));
     if (isStored) showToast({ icon: 'heart', title: favouriteStrings.added });
   }, [artworkId, changeQueue, showToast]);
-  const promptSignIn = useSignInPrompt('favourite', addAfterSignIn);
+  const promptSignIn = useSignInPrompt({ reason: 'favourite', artworkId }, addAfterSignIn);
 
   async function toggleFavourite(): Promise<void> {
     const isStored = await changeQueue((queue) => queue.setFavourite(artworkId, !favourite));

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { PendingBadge } from '@/components/account/pending-badge';
 import { SignedOutScreen } from '@/components/account/signed-out-screen';
@@ -8,10 +9,12 @@ import { ArtworkIndexFallback } from '@/components/artworks/artwork-index-fallba
 import { Screen, ScrollScreen } from '@/components/navigation/screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
-import { useAccountRefreshOnFocus, useProfile } from '@/hooks/use-account';
+import { useAccountRefreshOnFocus, useAccountState, useProfile } from '@/hooks/use-account';
 import { useFavouriteArtworks, useFavourites } from '@/hooks/use-favourites';
 import { useQueueChange } from '@/hooks/use-offline-queue';
+import { useServices } from '@/hooks/use-services';
 import { useToast } from '@/hooks/use-toast';
+import { commonStrings } from '@/i18n/common';
 import { favouriteStrings } from '@/i18n/favourites';
 import { spacing } from '@/theme/metrics';
 import type { Artwork } from '@/types/catalog';
@@ -41,13 +44,7 @@ export function FavouritesScreen() {
     <Screen title={title}>
       <ArtworkGrid
         artworks={artworks}
-        emptyState={
-          <EmptyState
-            icon="heart-outline"
-            {...favouriteStrings.empty}
-            action={{ label: favouriteStrings.explore, onPress: () => router.push('/search') }}
-          />
-        }
+        emptyState={<EmptyList />}
         renderCornerControl={(artwork) => (
           <View style={styles.corner}>
             <RemoveButton artwork={artwork} />
@@ -56,6 +53,31 @@ export function FavouritesScreen() {
         )}
       />
     </Screen>
+  );
+}
+
+/** On a new phone, the list is also empty until the account's favourites have arrived. */
+function EmptyList() {
+  const { accountSync } = useServices();
+  const isLoaded = useAccountState((state) => state.favourites !== null);
+  const isWaitingToRetry = useStore(accountSync.store, (state) => state.isWaitingToRetry);
+
+  if (isLoaded) {
+    return (
+      <EmptyState
+        icon="heart-outline"
+        {...favouriteStrings.empty}
+        action={{ label: favouriteStrings.explore, onPress: () => router.push('/search') }}
+      />
+    );
+  }
+  if (!isWaitingToRetry) return <ArtworkIndexFallback shape="grid" />;
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      {...favouriteStrings.loadFailed}
+      action={{ label: commonStrings.tryAgain, onPress: () => accountSync.requestRefresh() }}
+    />
   );
 }
 
@@ -85,4 +107,6 @@ function RemoveButton({ artwork }: { artwork: Artwork }) {
   );
 }
 
-const styles = StyleSheet.create({ corner: { alignItems: 'flex-end', gap: spacing.xs } });
+const styles = StyleSheet.create({
+  corner: { flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,7 +1,7 @@
-import { Card } from '@/components/ui/card';
+import { DetailRow } from '@/components/settings/detail-row';
+import { ListGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Text } from '@/components/ui/text';
 import { useMuseumDate } from '@/hooks/use-app-status';
 import { membershipStrings } from '@/i18n/membership';
 import { isMembershipExpired } from '@/lib/account/membership';
@@ -17,12 +17,10 @@ export function MembershipSection({ profile: { displayName, membership } }: { pr
       {membership ? (
         <MemberCard displayName={displayName} membership={membership} />
       ) : (
-        <Card>
-          <Text variant="label">{membershipStrings.tiers.none}</Text>
-          <Text variant="small" tone="secondaryText">
-            {membershipStrings.joinHint}
-          </Text>
-        </Card>
+        <ListGroup>
+          <DetailRow icon="ribbon-outline" {...membershipStrings.joinHint} />
+          <DetailRow icon="qr-code-outline" {...membershipStrings.linkHint} />
+        </ListGroup>
       )}
       {membership && isMembershipExpired(membership, today) && (
         <Notice icon="time-outline" message={membershipStrings.renewHint} />

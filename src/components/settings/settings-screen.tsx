@@ -1,26 +1,21 @@
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { ScrollScreen } from '@/components/navigation/screen';
 import { SpeedChoices } from '@/components/player/speed-choices';
-import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
-import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { ListGroup } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
-import { useProfile } from '@/hooks/use-account';
-import { useCatalog } from '@/hooks/use-catalog';
 import { usePreference } from '@/hooks/use-preference';
-import { blockStrings } from '@/i18n/comments';
 import { playerStrings } from '@/i18n/player';
 import { settingsStrings } from '@/i18n/settings';
 import { preferencesSchema } from '@/lib/preferences/preferences';
 import { spacing } from '@/theme/metrics';
 
 import { AboutSection } from './about-section';
+import { PrivacySection } from './privacy-section';
 import { SwitchRow } from './switch-row';
-import { useOpenLink } from './use-open-link';
 
 export function SettingsScreen() {
   const version = Constants.expoConfig?.version;
@@ -89,41 +84,7 @@ function PlaybackSection() {
   );
 }
 
-function PrivacySection() {
-  const { privacyUrl } = useCatalog().museum;
-  const isSignedIn = useProfile() !== null;
-  const openLink = useOpenLink();
-  return (
-    <>
-      <SectionHeader title={settingsStrings.privacy} />
-      <Card>
-        <Text variant="small" tone="secondaryText">
-          {settingsStrings.privacySummary}
-        </Text>
-      </Card>
-      {(privacyUrl || isSignedIn) && (
-        <ListGroup>
-          {privacyUrl && (
-            <ListRow
-              icon="shield-checkmark-outline"
-              label={settingsStrings.privacyPolicy}
-              onPress={() => openLink(privacyUrl)}
-            />
-          )}
-          {isSignedIn && (
-            <ListRow
-              icon="ban-outline"
-              label={blockStrings.title}
-              onPress={() => router.push('/blocked-visitors')}
-            />
-          )}
-        </ListGroup>
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  choice: { flexGrow: 1 },
+  choice: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.xs },
 });

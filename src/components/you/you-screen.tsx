@@ -6,6 +6,7 @@ import { DownloadsRow } from '@/components/downloads/downloads-row';
 import { MemberCard } from '@/components/membership/member-card';
 import { ScrollScreen } from '@/components/navigation/screen';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { Touchable } from '@/components/ui/touchable';
 import { useProfile } from '@/hooks/use-account';
 import { useFavouriteArtworks } from '@/hooks/use-favourites';
 import { profileStrings, youStrings } from '@/i18n/account';
@@ -59,6 +60,14 @@ export function YouScreen() {
 function AccountSummary() {
   const profile = useProfile();
   if (!profile) return <SignInCard />;
-  if (!profile.membership) return <IdentityCard profile={profile} />;
-  return <MemberCard displayName={profile.displayName} membership={profile.membership} />;
+  const { displayName, email, membership } = profile;
+  if (membership) return <MemberCard displayName={displayName} membership={membership} />;
+  return (
+    <Touchable
+      aria-label={youStrings.openProfile(displayName, email)}
+      onPress={() => router.push('/profile')}
+    >
+      <IdentityCard profile={profile} />
+    </Touchable>
+  );
 }

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/use-services';
+import { useToast } from '@/hooks/use-toast';
+import { profileStrings } from '@/i18n/account';
 import { requestCode, verifyCode, verifyPassword } from '@/services/auth.service';
 
 type Credentials = { email: string; code: string } | { email: string; password: string };
@@ -34,5 +36,9 @@ export function useSignInMutation() {
 
 export function useSignOutMutation() {
   const { session } = useServices();
-  return useMutation({ mutationFn: () => session.signOut() });
+  const showToast = useToast();
+  return useMutation({
+    mutationFn: () => session.signOut(),
+    onSuccess: () => showToast({ icon: 'checkmark', title: profileStrings.signedOut }),
+  });
 }

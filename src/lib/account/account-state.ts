@@ -27,8 +27,8 @@ export const accountStateSchema = z.object({
   /** The last user to sign in, until they sign out. */
   profile: profileSchema.nullable(),
   isSessionExpired: z.boolean(),
-  /** As the server last confirmed them, newest first. */
-  favourites: z.array(favouriteSchema),
+  /** As the server last confirmed them, newest first. Null until it first has. */
+  favourites: z.array(favouriteSchema).nullable(),
   /** Oldest first. It also holds the actions of earlier users whose sessions expired. */
   queue: z.array(queuedActionSchema),
 });
@@ -38,7 +38,7 @@ export type AccountState = z.infer<typeof accountStateSchema>;
 export const GUEST_STATE: AccountState = {
   profile: null,
   isSessionExpired: false,
-  favourites: [],
+  favourites: null,
   queue: [],
 };
 
@@ -62,7 +62,7 @@ export function listFavourites(state: AccountState): ShownFavourite[] {
       .filter(({ isSaved }) => isSaved)
       .reverse()
       .map(({ artworkId }) => ({ artworkId, isPending: true })),
-    ...state.favourites
+    ...(state.favourites ?? [])
       .filter(({ artworkId }) => !changedIds.has(artworkId))
       .map(({ artworkId }) => ({ artworkId, isPending: false })),
   ];

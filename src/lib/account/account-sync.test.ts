@@ -15,6 +15,11 @@ async function addSearch({ searchHistoryStore }: RunningServices, query: string)
   await advanceTime(1);
 }
 
+async function deleteSearch({ searchHistoryStore }: RunningServices, query: string): Promise<void> {
+  searchHistoryStore.setState((history) => deleteSearchEntries(history, [query], new Date()));
+  await advanceTime();
+}
+
 async function resumeApp({ device }: RunningServices): Promise<void> {
   device.setForeground(false);
   device.setForeground(true);
@@ -53,14 +58,20 @@ test('a deleted search does not come back from the other device', async () => {
   await startSession(phone, visitor);
   await startSession(tablet, visitor);
 
-  phone.searchHistoryStore.setState((history) =>
-    deleteSearchEntries(history, ['sails'], new Date()),
-  );
-  await advanceTime();
+  await deleteSearch(phone, 'sails');
   await resumeApp(tablet);
   await resumeApp(phone);
 
   expect([listQueries(phone), listQueries(tablet)]).toEqual([[], []]);
+});
+
+test('the text of a search that a guest deleted does not stay on the device', async () => {
+  const phone = await startServices();
+  await addSearch(phone, 'private search');
+
+  await deleteSearch(phone, 'private search');
+
+  expect(phone.device.keyValueStorage.values.get('search-history')).not.toContain('private');
 });
 
 test('a search made during a sync is not overwritten by its reply', async () => {

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand/vanilla';
+
 import { RefusedRequestError, UnreachableApiError } from '@/lib/api/api-error';
 import { BackgroundTask, type TaskOutcome } from '@/lib/async/background-task';
 import type { OfflineQueue } from '@/lib/offline-queue/offline-queue';
@@ -18,6 +20,8 @@ type Collaborators = {
 
 /** Keeps the device and the account equal. One request runs at a time, so replies never cross. */
 export class AccountSync {
+  readonly store = createStore(() => ({ isWaitingToRetry: false }));
+
   private readonly staleResources = new Set<SyncedResource>();
   private readonly task = new BackgroundTask(() => this.runSync());
 
@@ -44,6 +48,7 @@ export class AccountSync {
 
   private async runSync(): Promise<TaskOutcome> {
     const { session, offlineQueue, reportError } = this.collaborators;
+    this.store.setState({ isWaitingToRetry: false });
     const userId = session.getUserId();
     if (userId === null) return 'done';
     try {
@@ -55,6 +60,7 @@ export class AccountSync {
     } catch (error) {
       if (error instanceof SessionEndedError) return 'done';
       if (!(error instanceof UnreachableApiError)) reportError(error);
+      this.store.setState({ isWaitingToRetry: true });
       return 'retry';
     }
   }

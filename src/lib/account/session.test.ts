@@ -1,7 +1,13 @@
 import { addSearchEntry } from '@/lib/search/search-history';
+import { FakeDevice } from '@tests/fakes/fake-device';
 import { member, visitor } from '@tests/fixtures/accounts';
 import { EXCLUSIVE_CODE, NOW } from '@tests/fixtures/catalog';
-import { createSignedInDevice, listFavouriteIds, startSession } from '@tests/support/accounts';
+import {
+  createServerWithAccounts,
+  createSignedInDevice,
+  listFavouriteIds,
+  startSession,
+} from '@tests/support/accounts';
 import { advanceTime, type RunningServices, startServices } from '@tests/support/start-services';
 
 function addSearch({ searchHistoryStore }: RunningServices, query: string): void {
@@ -20,7 +26,7 @@ test('the token is stored only in the keychain', async () => {
   expect(dumpStorage(app)).not.toContain(token);
 });
 
-test('a keychain read error is not a sign-out, and sending resumes after it', async () => {
+test('a locked keychain is not a sign-out, and sending resumes once it is unlocked', async () => {
   const device = await createSignedInDevice();
   const readItem = jest
     .spyOn(device.secureStorage, 'getItem')
@@ -35,6 +41,19 @@ test('a keychain read error is not a sign-out, and sending resumes after it', as
 
   expect(listFavouriteIds(app.server)).toEqual(['red-sails']);
 });
+
+test.each(['{"userId":', '{"token":7}'])(
+  'the damaged keychain value %s signs the visitor out',
+  async (storedText) => {
+    const device = await createSignedInDevice();
+    const { values } = device.secureStorage;
+    values.forEach((_text, key) => values.set(key, storedText));
+
+    const { session } = await startServices(device);
+
+    expect(session.getUserId()).toBeNull();
+  },
+);
 
 test('launch does not wait for the keychain', async () => {
   const device = await createSignedInDevice();
@@ -75,6 +94,25 @@ test('signing out offline removes the user’s data from the device', async () =
 
   expect(dumpStorage(app)).not.toMatch(/sam@|red-sails|private search|Unsent comment/);
   expect(app.device.secureStorage.values.size).toBe(0);
+});
+
+test('signing out removes the assistant’s conversation and draft', async () => {
+  const app = await startServices(await createSignedInDevice());
+  await app.chat.sendQuestion('Private question');
+  app.chatDraftStore.setState({ text: 'Private draft' });
+
+  await app.session.signOut();
+
+  expect(dumpStorage(app)).not.toContain('Private');
+});
+
+test('signing in keeps a guest’s conversation with the assistant', async () => {
+  const app = await startServices(new FakeDevice(createServerWithAccounts()));
+  await app.chat.sendQuestion('Where can I eat?');
+
+  await startSession(app, visitor);
+
+  expect(app.chatHistoryStore.getState().messages).toHaveLength(1);
 });
 
 test('signing out keeps only the unlocks that were scanned on this device', async () => {

@@ -53,12 +53,12 @@ export class Session {
     this.credentials = credentials;
 
     const previousProfile = accountStore.getState().profile;
-    const isOtherUser = previousProfile !== null && previousProfile.id !== profile.id;
-    if (isOtherUser) clearUserData(previousProfile.id);
+    const isSameUser = previousProfile?.id === profile.id;
+    if (previousProfile && !isSameUser) clearUserData(previousProfile.id);
     await accountStore.commit(({ favourites }) => ({
       profile,
       isSessionExpired: false,
-      favourites: isOtherUser ? [] : favourites,
+      favourites: isSameUser ? favourites : null,
     }));
   }
 
@@ -107,7 +107,7 @@ export class Session {
     return reply;
   }
 
-  /** A read error is not a sign-out: the keychain is unavailable until the phone's first unlock. */
+  /** A rejection is not a sign-out: the keychain is locked until the phone's first unlock. */
   private async readCredentials(): Promise<Credentials | null> {
     if (this.credentials !== undefined) return this.credentials;
     const text = await this.collaborators.device.secureStorage
@@ -117,7 +117,7 @@ export class Session {
       });
     // A sign-in or sign-out during the read is newer than what was read.
     if (this.credentials === undefined) {
-      this.credentials = text === null ? null : credentialsSchema.parse(JSON.parse(text));
+      this.credentials = text === null ? null : parseCredentials(text);
     }
     return this.credentials;
   }
@@ -125,5 +125,14 @@ export class Session {
   private async expire(userId: string): Promise<never> {
     await this.collaborators.accountStore.commitForUser(userId, () => ({ isSessionExpired: true }));
     throw new SessionEndedError();
+  }
+}
+
+/** Null for a damaged value. The error is not reported, because its message may quote the token. */
+function parseCredentials(text: string): Credentials | null {
+  try {
+    return credentialsSchema.parse(JSON.parse(text));
+  } catch {
+    return null;
   }
 }

@@ -85,7 +85,7 @@ export class OfflineQueue {
    * count as later than every change that the visitor has seen.
    */
   private issueActionTime(): string {
-    const [newestFavourite] = this.collaborators.accountStore.getState().favourites;
+    const newestFavourite = this.collaborators.accountStore.getState().favourites?.[0];
     const seenTimeMs = newestFavourite ? Date.parse(newestFavourite.createdAt) + 1 : 0;
     this.lastActionTimeMs = Math.max(Date.now(), this.lastActionTimeMs, seenTimeMs);
     return new Date(this.lastActionTimeMs).toISOString();
