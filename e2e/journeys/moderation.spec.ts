@@ -1,32 +1,15 @@
-import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 
-import { type APIRequestContext, expect } from '@playwright/test';
-
-import { API_URL } from '../support/addresses';
 import { ADMIN_URL, test } from '../support/back-office';
-import { generateEmail, readSignInCode } from '../support/mailbox';
+import { createComment, createVisitor, openSignedIn } from '../support/visitor-account';
 
 const ARTWORK_ID = 'swell';
-
-async function postCommentAsNewVisitor(request: APIRequestContext, body: string): Promise<void> {
-  const email = generateEmail();
-  await request.post(`${API_URL}/auth/code/request`, { data: { email } });
-  const signIn = await request.post(`${API_URL}/auth/code/verify`, {
-    data: { email, code: await readSignInCode(email) },
-  });
-  await request.post(`${API_URL}/artworks/${ARTWORK_ID}/comments`, {
-    headers: { Authorization: `Bearer ${(await signIn.json()).token}` },
-    data: { id: randomUUID(), body },
-    failOnStatusCode: true,
-  });
-}
+const ARTWORK_PATH = `/artwork/${ARTWORK_ID}`;
 
 test('a hidden comment disappears for other visitors', async ({ phone, staffPage, request }) => {
-  const hiddenBody = `Cheap prints ${randomUUID()}`;
-  const keptBody = `Fine lines ${randomUUID()}`;
-  await postCommentAsNewVisitor(request, hiddenBody);
-  await postCommentAsNewVisitor(request, keptBody);
-  await phone.openApp(`/artwork/${ARTWORK_ID}`);
+  const hiddenBody = await createComment(request, await createVisitor(request), ARTWORK_ID);
+  const keptBody = await createComment(request, await createVisitor(request), ARTWORK_ID);
+  await phone.openApp(ARTWORK_PATH);
   await expect(phone.findText(hiddenBody)).toBeVisible();
 
   await staffPage.goto(`${ADMIN_URL}/comments`);
@@ -37,4 +20,36 @@ test('a hidden comment disappears for other visitors', async ({ phone, staffPage
 
   await expect(phone.findText(keptBody)).toBeVisible();
   await expect(phone.findText(hiddenBody)).toBeHidden();
+});
+
+test('a report reaches staff with its reason', async ({ phone, staffPage, request }) => {
+  const author = await createVisitor(request);
+  const body = await createComment(request, author, ARTWORK_ID);
+  await openSignedIn(phone, await createVisitor(request), ARTWORK_PATH);
+
+  await phone.press(`Report or block ${author.displayName}`);
+  await phone.press('Report as spam');
+  await expect(phone.findText('Thanks for telling us')).toBeVisible();
+
+  await staffPage.goto(`${ADMIN_URL}/comments`);
+  await expect(staffPage.getByRole('article').filter({ hasText: body })).toContainText(/spam/i);
+});
+
+test('a blocked visitor’s comment is hidden until they are unblocked', async ({
+  phone,
+  request,
+}) => {
+  const author = await createVisitor(request);
+  const body = await createComment(request, author, ARTWORK_ID);
+  await openSignedIn(phone, await createVisitor(request), ARTWORK_PATH);
+
+  await phone.press(`Report or block ${author.displayName}`);
+  await phone.press(`Block ${author.displayName}`);
+  await expect(phone.findText(body)).toHaveCount(0);
+
+  await phone.page.goto('/blocked-visitors');
+  await phone.press(`Unblock ${author.displayName}`);
+  await expect(phone.findText('You haven’t blocked anyone')).toBeVisible();
+  await phone.page.goto(ARTWORK_PATH);
+  await expect(phone.findText(body)).toBeVisible();
 });

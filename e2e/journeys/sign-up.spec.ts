@@ -1,21 +1,27 @@
 import { expect } from '@playwright/test';
 
+import { API_URL } from '../support/addresses';
 import { generateEmail, readSignInCode, UNDELIVERABLE_PREFIX } from '../support/mailbox';
-import { test } from '../support/phone';
+import { type Phone, test } from '../support/phone';
+import { createVisitor, fillField, submitLogin } from '../support/visitor-account';
 import { createWebsiteAccount } from '../support/website';
 
 const PASSWORD = 'red sails at evening';
+
+async function submitMailedCode(phone: Phone, email: string): Promise<void> {
+  await fillField(phone, 'Email', email);
+  await phone.press('Email me a code');
+  await expect(phone.findText('Check your email')).toBeVisible();
+  await fillField(phone, '6-digit code', await readSignInCode(email));
+}
 
 test('a visitor signs up in the app with a mailed code', async ({ phone }) => {
   const email = generateEmail();
   await phone.openApp('/you');
   await phone.press('Sign in or create an account');
-  await phone.findControl('Email', 'textbox').fill(email);
-  await phone.press('Email me a code');
-  await expect(phone.findText('Check your email')).toBeVisible();
 
-  await phone.findControl('6-digit code', 'textbox').fill(await readSignInCode(email));
-  await phone.findControl('Display name', 'textbox').fill('Ana Lima');
+  await submitMailedCode(phone, email);
+  await fillField(phone, 'Display name', 'Ana Lima');
   await phone.press('Continue');
 
   await expect(phone.findText('Ana Lima')).toBeVisible();
@@ -34,18 +40,33 @@ test('an account created on the website signs in to the app', async ({ phone, pa
 
   await phone.openApp('/you');
   await phone.press('Sign in or create an account');
-  await phone.press('Use a password instead');
-  await phone.findControl('Email', 'textbox').fill(email.toUpperCase());
-  await phone.findControl('Password', 'textbox').fill(PASSWORD);
-  await phone.press('Sign in');
+  await submitLogin(phone, { email: email.toUpperCase(), password: PASSWORD });
 
   await expect(phone.findText('Ben Adeyemi')).toBeVisible();
+});
+
+test('a visitor who forgot their password sets a new one with a code', async ({
+  phone,
+  request,
+}) => {
+  const { email } = await createVisitor(request);
+  await phone.openApp('/sign-in');
+  await phone.press('Use a password instead');
+  await phone.press('Forgot your password?');
+  await submitMailedCode(phone, email);
+
+  await fillField(phone, 'New password', PASSWORD);
+  await phone.press('Save');
+  await expect(phone.findText('Password saved')).toBeVisible();
+
+  const data = { email, password: PASSWORD };
+  await expect(await request.post(`${API_URL}/auth/password`, { data })).toBeOK();
 });
 
 test('a mail outage is explained and keeps the typed email', async ({ phone }) => {
   const email = generateEmail(UNDELIVERABLE_PREFIX);
   await phone.openApp('/sign-in');
-  await phone.findControl('Email', 'textbox').fill(email);
+  await fillField(phone, 'Email', email);
 
   await phone.press('Email me a code');
 

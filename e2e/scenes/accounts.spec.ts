@@ -1,42 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
 
 import type { Profile } from '@/types/account';
 
 import { API_URL } from '../support/addresses';
+import { generateEmail } from '../support/mailbox';
 import type { Phone } from '../support/phone';
 import { defineScene } from '../support/scene';
+import { keepScrolledToTop } from '../support/scrolling';
 import { fillField, openSignedIn } from '../support/visitor-account';
 
-const FAVOURITE_IDS = [
-  'red-sails-at-evening',
-  'lantern-night',
-  'seven-bells',
-  'two-carp-one-petal',
-  'regatta',
-];
-
 // Scenes share the test logins, so they replace replies and never change an account.
-async function replaceFavourites(phone: Phone, artworkIds: string[]) {
-  const favourites = artworkIds.map((artworkId) => ({
-    artworkId,
-    createdAt: '2027-01-01T10:00:00Z',
-  }));
-  await phone.page.route(`${API_URL}/favourites`, (route) =>
-    route.fulfill({ json: { favourites } }),
-  );
-}
-
 async function changeProfile(phone: Phone, changes: Partial<Profile>) {
   await phone.page.route(`${API_URL}/me`, async (route) =>
     route.fulfill({ json: { ...(await (await route.fetch()).json()), ...changes } }),
   );
-}
-
-/** Each address has its own rate limits. */
-function generateEmail(): string {
-  return `guest-${randomUUID().slice(0, 8)}@example.com`;
 }
 
 async function requestCode(phone: Phone) {
@@ -55,14 +32,6 @@ async function expireSession(phone: Phone) {
   await expect(phone.findControl('Email me a code')).toBeVisible();
 }
 
-async function removeFavouriteOffline(phone: Phone) {
-  await replaceFavourites(phone, FAVOURITE_IDS);
-  await openSignedIn(phone, 'visitor', '/favourites');
-  await expect(phone.findControl(/^Remove Regatta/)).toBeVisible();
-  await phone.simulate({ isOffline: true });
-  await phone.press(/^Remove Seven Bells/);
-}
-
 defineScene('you-guest', async (phone) => {
   await phone.openApp('/you');
   await expect(phone.findControl('Sign in or create an account')).toBeVisible();
@@ -71,12 +40,6 @@ defineScene('you-guest', async (phone) => {
 defineScene('you-visitor', async (phone) => {
   await openSignedIn(phone, 'visitor', '/you');
   await expect(phone.findText('Sam Rivera')).toBeVisible();
-});
-
-defineScene('you-member', async (phone) => {
-  await replaceFavourites(phone, FAVOURITE_IDS);
-  await openSignedIn(phone, 'member', '/you');
-  await expect(phone.findControl('Favourites, 5')).toBeVisible();
 });
 
 defineScene('you-session-expired', async (phone) => {
@@ -90,7 +53,7 @@ defineScene('member-card-enlarged', async (phone) => {
 });
 
 defineScene('sign-in', async (phone) => {
-  await phone.openApp('/sign-in?reason=favourite');
+  await phone.openApp('/sign-in?reason=favourite&artworkId=red-sails-at-evening');
   await expect(phone.findControl('Email me a code')).toBeVisible();
 });
 
@@ -120,6 +83,12 @@ defineScene('sign-in-wrong-password', async (phone) => {
   await fillField(phone, 'Password', 'not-the-password');
   await phone.press('Sign in');
   await expect(phone.findText(/don’t match/)).toBeVisible();
+});
+
+defineScene('sign-in-reset-password', async (phone) => {
+  await phone.openApp('/sign-in');
+  await phone.press('Use a password instead');
+  await phone.press('Forgot your password?');
 });
 
 defineScene('sign-up-name', async (phone) => {
@@ -193,37 +162,12 @@ defineScene('delete-account', async (phone) => {
   await phone.press('Delete my comments too', 'checkbox');
 });
 
-defineScene('favourites', async (phone) => {
-  await replaceFavourites(phone, FAVOURITE_IDS);
-  await openSignedIn(phone, 'visitor', '/favourites');
-  await expect(phone.findControl(/^Remove Regatta/)).toBeVisible();
-});
-
-defineScene('favourites-undo', removeFavouriteOffline);
-
-defineScene('favourites-pending', async (phone) => {
-  await removeFavouriteOffline(phone);
-  await phone.press('Undo');
-  await expect(phone.findText('Pending')).toBeVisible();
-});
-
-defineScene('favourites-empty', async (phone) => {
-  await replaceFavourites(phone, []);
-  await openSignedIn(phone, 'visitor', '/favourites');
-  await expect(phone.findText('Tap the heart on any artwork')).toBeVisible();
-});
-
-defineScene('favourites-signed-out', async (phone) => {
-  await phone.openApp('/favourites');
-  await expect(phone.findControl('Sign in')).toBeVisible();
-});
-
 defineScene('settings', async (phone) => {
   await phone.openApp('/settings');
   await expect(phone.findText('Appearance')).toBeVisible();
 });
 
-defineScene('settings-about-and-privacy', async (phone) => {
+defineScene('settings-privacy', async (phone) => {
   await openSignedIn(phone, 'visitor', '/settings');
-  await phone.findControl('Blocked visitors').scrollIntoViewIfNeeded();
+  await keepScrolledToTop(phone.findControl('Privacy', 'heading'));
 });

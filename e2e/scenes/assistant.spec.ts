@@ -48,7 +48,7 @@ defineScene('assistant-offline', async (phone) => {
 defineScene('assistant-long-text', async (phone) => {
   await phone.openApp('/assistant');
   await askQuestion(phone, 'Llanfairpwllgwyngyll'.repeat(8));
-  await phone.findControl('Ask about your visit', 'textbox').fill('Where is it? '.repeat(45));
+  await phone.findControl('Ask a question', 'textbox').fill('Where is it? '.repeat(45));
 });
 
 defineBackOfficeScene('admin-faq', (staffPage) => staffPage.goto(`${ADMIN_URL}/faq`));

@@ -1,13 +1,15 @@
 import { expect, type Locator, type Route } from '@playwright/test';
 
-import type { BlockedUser } from '@/types/account';
+import type { BlockedUser, CommentPage } from '@/types/account';
 
 import { API_URL } from '../support/addresses';
 import type { Phone } from '../support/phone';
 import { defineScene } from '../support/scene';
+import { keepScrolledToTop } from '../support/scrolling';
 import { fillField, openSignedIn } from '../support/visitor-account';
 
 const ARTWORK_PATH = '/artwork/red-sails-at-evening';
+const LONG_NAME = 'Wilhelmina Featherstonehaugh-Cholmondely';
 const COMMENT_BODY = 'I only noticed the second boat after listening.';
 
 // Scenes share the test logins, so they replace replies and never post a comment.
@@ -23,11 +25,7 @@ async function interceptComments(
 
 async function scrollToComments(phone: Phone, expectedContent: Locator) {
   await expect(expectedContent).toBeVisible();
-  await phone.findControl('Comments', 'heading').evaluate((heading) => {
-    heading.scrollIntoView();
-    // The scene is captured at several sizes.
-    addEventListener('resize', () => heading.scrollIntoView());
-  });
+  await keepScrolledToTop(phone.findControl('Comments', 'heading'));
 }
 
 async function postComment(phone: Phone, body: string) {
@@ -96,6 +94,18 @@ defineScene('comments-too-long', async (phone) => {
   await scrollToComments(phone, phone.findText('Comments must be 1 to 500 characters.'));
 });
 
+defineScene('comments-hidden-and-long-name', async (phone) => {
+  await interceptComments(phone, 'GET', async (route) => {
+    const { comments }: CommentPage = await (await route.fetch()).json();
+    // The member wrote the oldest sample comment.
+    const ownComment = { ...comments.at(-1), status: 'hidden' };
+    const otherComment = { ...comments[0], displayName: LONG_NAME };
+    await route.fulfill({ json: { comments: [otherComment, ownComment], nextCursor: 'next' } });
+  });
+  await openSignedIn(phone, 'member', ARTWORK_PATH);
+  await scrollToComments(phone, phone.findText(/^Hidden by the museum/));
+});
+
 defineScene('comments-report-or-block', async (phone) => {
   await openSignedIn(phone, 'visitor', ARTWORK_PATH);
   await phone.press('Report or block Tom Hallam');
@@ -104,7 +114,7 @@ defineScene('comments-report-or-block', async (phone) => {
 defineScene('blocked-visitors', async (phone) => {
   await openBlockedVisitors(phone, [
     { userId: 'first', displayName: 'Bargain Prints' },
-    { userId: 'second', displayName: 'Wilhelmina Featherstonehaugh-Cholmondely' },
+    { userId: 'second', displayName: LONG_NAME },
   ]);
   await expect(phone.findText('Bargain Prints')).toBeVisible();
 });
@@ -112,4 +122,10 @@ defineScene('blocked-visitors', async (phone) => {
 defineScene('blocked-visitors-empty', async (phone) => {
   await openBlockedVisitors(phone, []);
   await expect(phone.findText('You haven’t blocked anyone')).toBeVisible();
+});
+
+defineScene('blocked-visitors-error', async (phone) => {
+  await phone.page.route(`${API_URL}/blocks`, (route) => route.abort());
+  await openSignedIn(phone, 'visitor', '/blocked-visitors');
+  await expect(phone.findControl('Try again')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import type { Phone } from './phone';
 
 export async function sendQuestion(phone: Phone, question: string): Promise<void> {
-  await phone.findControl('Ask about your visit', 'textbox').fill(question);
+  await phone.findControl('Ask a question', 'textbox').fill(question);
   await phone.press('Send');
 }
 
