@@ -14,7 +14,7 @@ from dev.server.seed import seed_empty_database
 from dev.server.settings import build_development_settings
 from sotto.app import create_app
 from sotto.assistant.factory import create_knowledge_service
-from sotto.database import migrate_database
+from sotto.database import Database, migrate_database
 
 DEFAULT_MEDIA_DIRECTORY = Path(__file__).parents[1] / ".data" / "media"
 # The preview runs on another port. Phones send no Origin, so production needs no CORS.
@@ -37,13 +37,15 @@ def serve_sample_museum(
     if reset:
         drop_database(settings.database_url)
     create_database(settings.database_url)
+    database = Database(settings.database_url)
+    migrate_database(database.engine)
+    with database.session_factory.begin() as session:
+        seed_empty_database(session, settings.media_directory)
+    database.engine.dispose()
+
     app = create_app(
         settings, create_development_mailer(settings), create_knowledge_service(settings)
     )
-    migrate_database(app.state.database.engine)
-    with app.state.database.session_factory.begin() as session:
-        seed_empty_database(session, settings.media_directory)
-
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=PREVIEW_ORIGIN_PATTERN,

@@ -12,6 +12,7 @@ from sqlalchemy.orm import Session
 
 from dev.server.sample_catalog import SampleCatalogLoader, read_sample_file
 from dev.server.sample_faq import load_sample_faq
+from sotto.assistant.artwork_index import ArtworkIndex
 from sotto.assistant.knowledge_base import KnowledgeBase, load_knowledge_base
 from sotto.assistant.knowledge_service import Answer
 
@@ -67,7 +68,7 @@ def load_sample_knowledge_base(session: Session, media_directory: Path) -> Knowl
         load_sample_faq(session)
         session.commit()
         session.expunge_all()
-        return load_knowledge_base(session, EVALUATION_TIME)
+        return load_knowledge_base(session, ArtworkIndex(), EVALUATION_TIME)
 
 
 def evaluate_file(knowledge_base: KnowledgeBase, path: Path) -> list[Result]:

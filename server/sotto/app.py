@@ -1,14 +1,16 @@
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from starlette.types import Lifespan
 
 from sotto.accounts.router import router as accounts_router
 from sotto.admin.app import mount_admin
 from sotto.assistant.knowledge_service import KnowledgeService
 from sotto.assistant.router import router as assistant_router
 from sotto.body_limit import BodyLimitMiddleware
+from sotto.catalog.revision_reader import RevisionReader
 from sotto.comments.router import router as comments_router
-from sotto.database import Database
+from sotto.database import REQUEST_TIMEOUT_SEC, Database
 from sotto.errors import ErrorResponse, register_error_handlers
 from sotto.health.router import router as health_router
 from sotto.mail.mailer import Mailer
@@ -22,10 +24,16 @@ from sotto.website.app import mount_website
 API_ROUTERS = [health_router, sync_router, accounts_router, comments_router, assistant_router]
 
 
-def create_app(settings: Settings, mailer: Mailer, knowledge_service: KnowledgeService) -> FastAPI:
+def create_app(
+    settings: Settings,
+    mailer: Mailer,
+    knowledge_service: KnowledgeService,
+    lifespan: Lifespan[FastAPI] | None = None,
+) -> FastAPI:
     app = FastAPI(
         title="Sotto",
         version=version("sotto"),
+        lifespan=lifespan,
         # The interactive documentation loads scripts from a CDN.
         docs_url=None,
         redoc_url=None,
@@ -35,8 +43,9 @@ def create_app(settings: Settings, mailer: Mailer, knowledge_service: KnowledgeS
     app.state.settings = settings
     app.state.mailer = mailer
     app.state.knowledge_service = knowledge_service
-    app.state.database = Database(settings.database_url)
-    app.state.sync_body_cache = SyncBodyCache()
+    app.state.database = Database(settings.database_url, REQUEST_TIMEOUT_SEC)
+    app.state.revision_reader = RevisionReader(app.state.database)
+    app.state.sync_body_cache = SyncBodyCache(app.state.database)
 
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)

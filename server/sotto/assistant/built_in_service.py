@@ -1,10 +1,10 @@
-"""Answers from the published catalogue and FAQ, which each worker indexes once per revision."""
-
-from functools import partial
+"""Answers from the published catalogue and FAQ, which each worker keeps an index of."""
 
 import anyio
 from fastapi.concurrency import run_in_threadpool
+from sqlalchemy.orm import Session
 
+from sotto.assistant.artwork_index import ArtworkIndex
 from sotto.assistant.knowledge_base import KnowledgeBase, load_knowledge_base
 from sotto.assistant.knowledge_service import Answer
 from sotto.catalog.revision import get_revision
@@ -14,17 +14,26 @@ from sotto.orm import get_utc_now
 
 class BuiltInKnowledgeService:
     def __init__(self) -> None:
+        self._artwork_index = ArtworkIndex()
         self._knowledge_base: KnowledgeBase | None = None
-        # Requests wait here without a connection or a thread while one of them builds.
-        self._build_lock = anyio.Lock()
+        # The artwork index changes in place, so one request at a time may use it. The others wait
+        # here without a connection or a thread.
+        self._lock = anyio.Lock()
+
+    async def warm_up(self, database: Database) -> None:
+        async with self._lock:
+            await run_in_transaction(database, self._reload_knowledge_base)
 
     async def answer_question(self, database: Database, message: str) -> Answer:
-        async with self._build_lock:
-            now = get_utc_now()
-            revision = await run_in_transaction(database, get_revision)
-            if not (self._knowledge_base and self._knowledge_base.is_current(revision, now)):
-                self._knowledge_base = await run_in_transaction(
-                    database, partial(load_knowledge_base, now=now)
-                )
+        revision = await run_in_transaction(database, get_revision)
+        async with self._lock:
             knowledge_base = self._knowledge_base
-        return await run_in_threadpool(knowledge_base.answer_question, message, now)
+            if not (knowledge_base and knowledge_base.is_current(revision, get_utc_now())):
+                knowledge_base = await run_in_transaction(database, self._reload_knowledge_base)
+            return await run_in_threadpool(knowledge_base.answer_question, message, get_utc_now())
+
+    def _reload_knowledge_base(self, session: Session) -> KnowledgeBase:
+        # If loading fails, the old knowledge base may no longer agree with the artwork index.
+        self._knowledge_base = None
+        self._knowledge_base = load_knowledge_base(session, self._artwork_index, get_utc_now())
+        return self._knowledge_base

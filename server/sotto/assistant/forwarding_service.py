@@ -35,6 +35,9 @@ class ForwardingKnowledgeService:
         # The client's own timeout restarts at every chunk, so answer_question sets the deadline.
         self._client = httpx2.AsyncClient(timeout=None, transport=transport)
 
+    async def warm_up(self, database: Database) -> None:
+        """Do nothing, because this service has no cache."""
+
     async def answer_question(self, database: Database, message: str) -> Answer:
         try:
             with anyio.fail_after(self._timeout_sec):

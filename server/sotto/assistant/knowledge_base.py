@@ -6,12 +6,13 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from sotto.assistant.artwork_index import ArtworkIndex
 from sotto.assistant.knowledge_service import Answer
 from sotto.assistant.language.question import Question, QuestionParser
 from sotto.assistant.language.spelling import SpellingCorrector
 from sotto.assistant.models import FaqEntry
-from sotto.assistant.topic_index import Topic, TopicIndex
-from sotto.assistant.topics.artworks import list_artwork_topics
+from sotto.assistant.topic_matching import TopicIndex, find_match
+from sotto.assistant.topics.artworks import ARTWORK_CONTEXT, find_artwork_candidates
 from sotto.assistant.topics.content import VisibleContent
 from sotto.assistant.topics.conversation import build_referral, list_conversation_topics
 from sotto.assistant.topics.faq import list_faq_topics
@@ -19,14 +20,19 @@ from sotto.assistant.topics.hours import list_hours_topics
 from sotto.assistant.topics.listings import list_listing_topics
 from sotto.assistant.topics.locations import list_location_topics
 from sotto.assistant.topics.tours import list_tour_topics
-from sotto.sync.catalog_builder import build_catalog
+from sotto.sync.catalog_builder import build_catalog_without_artworks
+from sotto.sync.published_records import load_published_records
 
 MIN_ARTWORK_SCORE_MARGIN = 0.1
 
 
 class KnowledgeBase:
-    def __init__(self, content: VisibleContent, faq_entries: list[FaqEntry]) -> None:
+    def __init__(
+        self, content: VisibleContent, faq_entries: list[FaqEntry], artwork_index: ArtworkIndex
+    ) -> None:
         self._content = content
+        # Artworks have their own index, so that their titles never outnumber other candidates.
+        self._artwork_index = artwork_index
         visit_topics = [
             *list_faq_topics(faq_entries),
             *list_hours_topics(content),
@@ -35,13 +41,9 @@ class KnowledgeBase:
             *list_tour_topics(content),
             *list_conversation_topics(content),
         ]
-        artwork_topics = list_artwork_topics(content)
-        # Artworks have their own index, so that their titles never outnumber other candidates.
         self._visit_index = TopicIndex(visit_topics)
-        self._artwork_index = TopicIndex(artwork_topics, min_partial_match_term_count=2)
-        spelling_corrector = SpellingCorrector(
-            _list_texts(visit_topics), _list_texts(artwork_topics)
-        )
+        texts = [text for topic in visit_topics for text in (*topic.phrasings, topic.context)]
+        spelling_corrector = SpellingCorrector([*texts, ARTWORK_CONTEXT], artwork_index.vocabulary)
         self._question_parser = QuestionParser(
             spelling_corrector, content.dates_by_holiday, content.list_location_names()
         )
@@ -58,9 +60,12 @@ class KnowledgeBase:
 
     def _find_answer(self, question: Question) -> Answer | None:
         """Prefer the visit topic, unless an artwork or artist matches clearly better."""
-        visit_match = self._visit_index.find_match(question)
-        artwork_match = self._artwork_index.find_match(
-            replace(question, terms=question.verbatim_terms)
+        visit_match = find_match(self._visit_index.find_candidates(question), question)
+        verbatim_question = replace(question, terms=question.verbatim_terms)
+        artwork_match = find_match(
+            find_artwork_candidates(self._content, self._artwork_index, verbatim_question),
+            verbatim_question,
+            min_partial_match_term_count=2,
         )
         matches = [match for match in (visit_match, artwork_match) if match]
         if len(matches) == 2 and matches[1].score > matches[0].score + MIN_ARTWORK_SCORE_MARGIN:
@@ -69,14 +74,14 @@ class KnowledgeBase:
         return next(filter(None, answers), None)
 
 
-def _list_texts(topics: list[Topic]) -> list[str]:
-    return [text for topic in topics for text in (*topic.phrasings, topic.context)]
-
-
-def load_knowledge_base(session: Session, now: datetime) -> KnowledgeBase:
+def load_knowledge_base(
+    session: Session, artwork_index: ArtworkIndex, now: datetime
+) -> KnowledgeBase:
+    """Bring `artwork_index` up to date, and index everything else anew."""
+    records = load_published_records(session)
+    artwork_index.apply_changes(session, records)
+    content = VisibleContent(build_catalog_without_artworks(session, records), now)
     faq_entries = session.scalars(
         select(FaqEntry).where(FaqEntry.is_published).order_by(FaqEntry.id)
     )
-    return KnowledgeBase(
-        faq_entries=list(faq_entries), content=VisibleContent(build_catalog(session), now)
-    )
+    return KnowledgeBase(content, list(faq_entries), artwork_index)

@@ -18,4 +18,6 @@ def build_answer(text: str, *links: ScreenLink) -> Answer:
 
 
 class KnowledgeService(Protocol):
+    async def warm_up(self, database: Database) -> None: ...
+
     async def answer_question(self, database: Database, message: str) -> Answer: ...

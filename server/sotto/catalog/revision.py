@@ -1,23 +1,27 @@
-"""The catalogue's revision, which changes in the same transaction as any catalogue record.
+"""The catalogue's revision, which every transaction that writes a catalogue record renews.
 
 Session events do this, so that no writer can forget it. A revision is random and not a counter,
 so a restored backup never issues one that a phone has already seen with other content.
 """
 
+import time
 from itertools import chain
 
-from sqlalchemy import event, select
+from pymysql.constants import ER
+from sqlalchemy import Connection, event, select
 from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import ORMExecuteState, Session
 
 from sotto.catalog.models import CatalogRecord, CatalogState
 from sotto.orm import generate_id
 
 EMPTY_CATALOG_REVISION = "empty"
+LOCK_TIMEOUT_SEC = 50
 
 
-def get_revision(session: Session) -> str:
-    return session.scalar(select(CatalogState.revision)) or EMPTY_CATALOG_REVISION
+def get_revision(executor: Session | Connection) -> str:
+    return executor.scalar(select(CatalogState.revision)) or EMPTY_CATALOG_REVISION
 
 
 def renew_revision(session: Session) -> None:
@@ -32,7 +36,16 @@ def lock_catalog(session: Session) -> None:
     Call it before the transaction's first read, which then sees all that they committed.
     """
     upsert = insert(CatalogState).values(id=1, revision=EMPTY_CATALOG_REVISION)
-    session.connection().execute(upsert.on_duplicate_key_update(id=1))
+    # A request's wait for a row lock ends after a few seconds, and an import holds this one longer.
+    deadline = time.monotonic() + LOCK_TIMEOUT_SEC
+    while True:
+        try:
+            session.connection().execute(upsert.on_duplicate_key_update(id=1))
+            return
+        except OperationalError as error:
+            is_lock_timeout = error.orig and error.orig.args[0] == ER.LOCK_WAIT_TIMEOUT
+            if not is_lock_timeout or time.monotonic() > deadline:
+                raise
 
 
 @event.listens_for(Session, "before_flush")

@@ -4,6 +4,7 @@ import math
 from operator import attrgetter
 from typing import Any, TypeVar
 
+from sqlalchemy import Row
 from sqlalchemy.orm import Session
 
 from sotto.catalog import models
@@ -15,13 +16,13 @@ from sotto.catalog.time_zones import list_utc_offset_transitions
 from sotto.media.models import MediaAsset
 from sotto.schemas import ApiModel
 from sotto.sync import schemas
-from sotto.sync.published_records import PublishedRecords, load_artwork_rows, load_published_records
+from sotto.sync.published_records import PublishedRecords
 
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 
-def build_catalog(session: Session) -> schemas.Catalog:
-    records = load_published_records(session)
+def build_catalog_without_artworks(session: Session, records: PublishedRecords) -> schemas.Catalog:
+    """There may be tens of thousands of artworks, so `load_artwork_changes` builds them apart."""
     stops = [
         _build_stop(stop, order)
         for tour_stops in records.stops_by_tour.values()
@@ -49,7 +50,7 @@ def build_catalog(session: Session) -> schemas.Catalog:
         ),
         tours=sorted(tours, key=by_id),
         stops=sorted(stops, key=by_id),
-        artworks=sorted(_build_artworks(session, records), key=by_id),
+        artworks=[],
         map_floors=sorted(map(_build_floor, records.floors), key=attrgetter("level")),
         map_pins=sorted(_build_pins(records), key=by_id),
     )
@@ -140,30 +141,18 @@ def _build_stop(stop: models.Stop, order: int) -> schemas.Stop:
     )
 
 
-def _build_artworks(session: Session, records: PublishedRecords) -> list[schemas.Artwork]:
-    assets = records.assets_by_id
-    exhibition_ids = {exhibition.id for exhibition in records.exhibitions}
-    adult_stop_ids = {
-        stop.artwork_id: stop.id
-        for tour, stops in records.stops_by_tour.items()
-        if tour.audience == Audience.ADULT
-        for stop in stops
-    }
-    return [
-        _map_record(
-            schemas.Artwork,
-            artwork,
-            qr_code=None if artwork.exclusive else artwork.qr_code,
-            qr_code_hash=hash_artwork_code(artwork.qr_code) if artwork.exclusive else None,
-            stop_id=adult_stop_ids.get(artwork.id),
-            exhibition_id=artwork.exhibition_id
-            if artwork.exhibition_id in exhibition_ids
-            else None,
-            **_describe_asset(assets.get(artwork.image_id), artwork.image_alt_text, "image"),
-            **_describe_asset(assets.get(artwork.silhouette_id), "", "silhouette"),
-        )
-        for artwork in load_artwork_rows(session)
-    ]
+def build_artwork(
+    row: Row[Any], stop_id: str | None, assets_by_id: dict[str, MediaAsset]
+) -> schemas.Artwork:
+    return _map_record(
+        schemas.Artwork,
+        row,
+        qr_code=None if row.exclusive else row.qr_code,
+        qr_code_hash=hash_artwork_code(row.qr_code) if row.exclusive else None,
+        stop_id=stop_id,
+        **_describe_asset(assets_by_id.get(row.image_id), row.image_alt_text, "image"),
+        **_describe_asset(assets_by_id.get(row.silhouette_id), "", "silhouette"),
+    )
 
 
 def _build_floor(floor: models.MapFloor) -> schemas.MapFloor:

@@ -1,25 +1,18 @@
-"""The serialised catalogue, and the delta between two of them."""
+"""The delta between two serialised catalogues."""
 
 import json
 from collections.abc import Iterable
 from typing import Any
 
-from sotto.sync.schemas import Catalog, RemovedIds
+from sotto.sync.schemas import RemovedIds
 
 CatalogJson = dict[str, Any]
 
 COLLECTION_KEYS = [field.alias or name for name, field in RemovedIds.model_fields.items()]
 
 
-def serialize_catalog(catalog: Catalog) -> str:
-    """Return JSON with one artwork on each line, so that a delta need not parse unchanged ones."""
-    open_object = catalog.model_dump_json(exclude={"artworks"}).removesuffix("}")
-    artwork_lines = ",\n".join(artwork.model_dump_json() for artwork in catalog.artworks)
-    return f'{open_object},"artworks":[\n{artwork_lines}\n]}}'
-
-
 def compute_delta(base_body: bytes, current_body: bytes) -> CatalogJson:
-    """Return the CatalogDelta between two results of `serialize_catalog`.
+    """Return the CatalogDelta between two results of `CatalogSerializer`.
 
     Comparing the output, and not the stored rows, also catches changes to computed fields.
     """

@@ -1,17 +1,13 @@
 """The rules that decide which records visitors may see."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload
 
 from sotto.catalog.models import Artwork, Event, Exhibition, MapFloor, MapPin, Outlet, Stop, Tour
 from sotto.catalog.pins import STANDALONE_PIN_CATEGORIES
 from sotto.media.models import MediaAsset
-
-UNUSED_ARTWORK_COLUMNS = {"is_published", "version", "updated_at"}
 
 
 @dataclass(frozen=True)
@@ -20,7 +16,7 @@ class PublishedRecords:
     events: list[Event]
     outlets: list[Outlet]
     displayed_artworks: list[Artwork]
-    """Those with an exhibition or a pin. `load_artwork_rows` gives the whole collection."""
+    """Those with an exhibition or a pin. `load_artwork_changes` covers the whole collection."""
     stops_by_tour: dict[Tour, list[Stop]]
     floors: list[MapFloor]
     pins: list[MapPin]
@@ -65,14 +61,6 @@ def load_published_records(session: Session) -> PublishedRecords:
         ],
         assets_by_id=assets_by_id,
     )
-
-
-def load_artwork_rows(session: Session) -> Sequence[Row[Any]]:
-    """Rows load in less than half the time of ORM objects, and there may be tens of thousands."""
-    columns = (
-        column for column in Artwork.__table__.c if column.name not in UNUSED_ARTWORK_COLUMNS
-    )
-    return session.execute(select(*columns).where(Artwork.is_published)).all()
 
 
 def _load_stops_by_tour(session: Session, exhibition_ids: set[str]) -> dict[Tour, list[Stop]]:

@@ -5,8 +5,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.concurrency import run_in_threadpool
 
-from sotto.catalog.revision import get_revision
-from sotto.database import DatabaseDependency, run_in_transaction
+from sotto.catalog.revision_reader import RevisionReader
 from sotto.orm import MAX_ID_LENGTH
 from sotto.sync.schemas import Catalog, CatalogDelta
 from sotto.sync.service import SyncBodyCache
@@ -21,16 +20,16 @@ router = APIRouter(tags=["catalogue"])
 )
 async def sync_catalog(
     request: Request,
-    database: DatabaseDependency,
     since: Annotated[str | None, Query(max_length=MAX_ID_LENGTH)] = None,
 ) -> Response:
     """Return the published catalogue, or only its changes when `since` is a known revision."""
-    revision = await run_in_transaction(database, get_revision)
+    revision_reader: RevisionReader = request.app.state.revision_reader
+    revision = await revision_reader.read_revision()
     if f'"{revision}"' in request.headers.get("If-None-Match", ""):
         return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=_build_headers(revision))
 
     body_cache: SyncBodyCache = request.app.state.sync_body_cache
-    body = await body_cache.get_body(database, revision, since)
+    body = await body_cache.get_body(revision, since)
     headers = _build_headers(body.revision)
     content = body.gzip_content
     if "gzip" in request.headers.get("Accept-Encoding", ""):

@@ -11,8 +11,8 @@ from sqlalchemy.orm import Session
 from sotto.catalog.revision import get_revision
 from sotto.database import Database, run_in_transaction
 from sotto.orm import get_utc_now
-from sotto.sync.catalog_builder import build_catalog
-from sotto.sync.delta import compute_delta, serialize_catalog
+from sotto.sync.catalog_serializer import CatalogSerializer
+from sotto.sync.delta import compute_delta
 from sotto.sync.models import CatalogSnapshot
 
 RETAINED_SNAPSHOT_COUNT = 100
@@ -26,17 +26,17 @@ class SyncBody:
 
 
 class SyncBodyCache:
-    """One worker's copy of the current revision's bodies. MySQL holds the shared snapshots."""
+    """One worker's copy of the current revision's bodies. MySQL holds the bases of deltas."""
 
-    def __init__(self) -> None:
+    def __init__(self, database: Database) -> None:
+        self._database = database
+        self._serializer = CatalogSerializer()
         self._bodies: dict[tuple[str, str | None], SyncBody] = {}
         # Phones ask together after an edit, and only the first of them should build. The others
         # wait here without a connection or a thread, so that other routes keep answering.
         self._build_lock = anyio.Lock()
 
-    async def get_body(
-        self, database: Database, revision: str, base_revision: str | None
-    ) -> SyncBody:
+    async def get_body(self, revision: str, base_revision: str | None) -> SyncBody:
         """Return the delta from `base_revision`, or the full catalogue if that is unknown.
 
         The body is for `revision`, or for a later one if staff have published meanwhile.
@@ -48,13 +48,14 @@ class SyncBodyCache:
             if cached_body := self._bodies.get(key):
                 return cached_body
             return await run_in_transaction(
-                database, lambda session: self._build_body(session, base_revision)
+                self._database, lambda session: self._build_body(session, base_revision)
             )
 
     def _build_body(self, session: Session, base_revision: str | None) -> SyncBody:
         revision = get_revision(session)
         if (revision, None) not in self._bodies:
-            snapshot = _load_or_store_snapshot(session, revision)
+            snapshot = gzip.compress(self._serializer.serialize_catalog(session), GZIP_LEVEL)
+            _store_snapshot(session, revision, snapshot)
             self._bodies = {(revision, None): SyncBody(revision, snapshot)}
         full_body = self._bodies[revision, None]
         key = (revision, base_revision)
@@ -68,10 +69,9 @@ def _load_snapshot(session: Session, revision: str | None) -> bytes | None:
     return session.scalar(select(CatalogSnapshot.gzip_body).filter_by(revision=revision))
 
 
-def _load_or_store_snapshot(session: Session, revision: str) -> bytes:
-    if stored_body := _load_snapshot(session, revision):
-        return stored_body
-    body = gzip.compress(serialize_catalog(build_catalog(session)).encode(), GZIP_LEVEL)
+def _store_snapshot(session: Session, revision: str, body: bytes) -> None:
+    if session.scalar(select(CatalogSnapshot.revision).filter_by(revision=revision)):
+        return
     # IGNORE: another worker may have stored the same revision meanwhile.
     session.execute(
         insert(CatalogSnapshot)
@@ -84,7 +84,6 @@ def _load_or_store_snapshot(session: Session, revision: str) -> bytes:
         .offset(RETAINED_SNAPSHOT_COUNT)
     ).all()
     session.execute(delete(CatalogSnapshot).where(CatalogSnapshot.revision.in_(expired_revisions)))
-    return body
 
 
 def _build_delta_body(base_body: bytes, current_body: bytes) -> bytes:

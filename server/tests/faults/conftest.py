@@ -26,6 +26,12 @@ def database_proxy(database_url):
 
 
 @pytest.fixture(scope="session")
+def proxied_database_url(database_url, database_proxy):
+    url = make_url(database_url).set(host=HOST, port=database_proxy.server_address[1])
+    return url.render_as_string(hide_password=False)
+
+
+@pytest.fixture(scope="session")
 def refusing_port():
     """A port that is reserved, and on which nothing listens."""
     with socket.socket() as reserved_socket:
@@ -34,12 +40,11 @@ def refusing_port():
 
 
 @pytest.fixture(scope="session")
-def server_process(database_url, database_proxy, refusing_port, tmp_path_factory):
+def server_process(proxied_database_url, refusing_port, tmp_path_factory):
     directory = tmp_path_factory.mktemp("server")
-    settings = build_development_settings(database_url, directory / "media")
-    proxied_url = make_url(database_url).set(host=HOST, port=database_proxy.server_address[1])
+    settings = build_development_settings(proxied_database_url, directory / "media")
     environment = {
-        "DATABASE_URL": proxied_url.render_as_string(hide_password=False),
+        "DATABASE_URL": settings.database_url,
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "SECRET_KEY": settings.secret_key,
         "MAIL_FROM": "sotto@example.com",

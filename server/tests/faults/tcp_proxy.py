@@ -10,7 +10,10 @@ POLL_INTERVAL_SEC = 0.05
 
 
 class TcpProxy(ThreadingTCPServer):
-    """While `is_available` is False, it closes every open connection and every new one."""
+    """While `is_available` is False, it closes every open connection and every new one.
+
+    While `is_hung` is True, it keeps them open and discards what they send.
+    """
 
     daemon_threads = True
     request_queue_size = 64
@@ -19,6 +22,7 @@ class TcpProxy(ThreadingTCPServer):
         super().__init__(("127.0.0.1", 0), ForwardingHandler)
         self.upstream_address = upstream_address
         self.is_available = True
+        self.is_hung = False
 
 
 class ForwardingHandler(BaseRequestHandler):
@@ -31,4 +35,5 @@ class ForwardingHandler(BaseRequestHandler):
                     data = source.recv(BUFFER_BYTES)
                     if not data or not self.server.is_available:
                         return
-                    peers[source].sendall(data)
+                    if not self.server.is_hung:
+                        peers[source].sendall(data)

@@ -1,7 +1,6 @@
 """Corrects typos, cautiously: turning "wine" into "wing" would give a wrong answer."""
 
-from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from itertools import groupby, pairwise
 
 from rapidfuzz import process
@@ -9,7 +8,8 @@ from rapidfuzz.distance import OSA
 
 from sotto.assistant.language.days import CALENDAR_WORDS
 from sotto.assistant.language.terms import stem_word
-from sotto.assistant.language.words import read_word_list, split_words
+from sotto.assistant.language.vocabulary import Vocabulary
+from sotto.assistant.language.words import read_word_list
 
 WORD_LIST_NAMES = ("synonyms", "stop_words", "minor_words")
 MAX_EDIT_COUNT = 3
@@ -27,43 +27,45 @@ VOWEL_DELETIONS = str.maketrans("", "", "aeiou")
 
 
 class SpellingCorrector:
-    def __init__(self, preferred_texts: Iterable[str], other_texts: Iterable[str]) -> None:
-        """A word of `other_texts` is a correction only if none of `preferred_texts` is."""
+    def __init__(self, preferred_texts: Iterable[str], other_vocabulary: Vocabulary) -> None:
+        """A word of `other_vocabulary` is a correction only if none of `preferred_texts` is."""
         word_list_lines = [line for name in WORD_LIST_NAMES for line in read_word_list(name)]
-        self._known_stems: set[str] = set()
-        self._dictionaries: list[dict[str, list[str]]] = []
-        for texts in ([*CALENDAR_WORDS, *word_list_lines, *preferred_texts], other_texts):
-            words_by_initial = defaultdict(list)
-            for word in dict.fromkeys(split_words(" ".join(dict.fromkeys(texts)))):
-                words_by_initial[word[0]].append(word)
-                self._known_stems.add(stem_word(word))
-            self._dictionaries.append(words_by_initial)
+        preferred_vocabulary = Vocabulary()
+        for text in (*CALENDAR_WORDS, *word_list_lines, *preferred_texts):
+            preferred_vocabulary.add_text(text)
+        self._vocabularies = [preferred_vocabulary, other_vocabulary]
 
     def correct_word(self, word: str) -> str:
-        if not word.isalpha() or stem_word(word) in self._known_stems:
+        stem = stem_word(word)
+        if not word.isalpha() or any(item.contains_stem(stem) for item in self._vocabularies):
             return word
         corrections = (
             correction
-            for words_by_initial in self._dictionaries
+            for vocabulary in self._vocabularies
             for typo in (word, word.removesuffix("s"))
-            for correction in _list_corrections(typo, words_by_initial.get(word[0], []))
+            for correction in _list_corrections(typo, vocabulary.get_word_counts(word[0]))
         )
         return next(corrections, word)
 
 
-def _list_corrections(typo: str, words: list[str]) -> list[str]:
+def _list_corrections(typo: str, word_counts: Mapping[str, int]) -> list[str]:
+    """Return the closest word first, and of equally close ones the most frequent."""
     candidates = process.extract(
-        typo, words, scorer=OSA.distance, score_cutoff=MAX_EDIT_COUNT, limit=20
+        typo, list(word_counts), scorer=OSA.distance, score_cutoff=MAX_EDIT_COUNT, limit=None
     )
-    return [word for word, distance, _ in candidates if _is_likely_typo(typo, word, distance)]
+    ranked_corrections = sorted(
+        (distance, -word_counts[word], word)
+        for word, distance, _ in candidates
+        if _is_likely_typo(typo, word, distance)
+    )
+    return [word for _, _, word in ranked_corrections]
 
 
 def _is_likely_typo(word: str, candidate: str, distance: float) -> bool:
     if _collapse_repeated_letters(word) == _collapse_repeated_letters(candidate):
         return True
-    if len(word) >= MIN_LENGTH_FOR_VOWEL_EDITS and _get_consonants(word) == _get_consonants(
-        candidate
-    ):
+    has_same_consonants = _get_consonants(word) == _get_consonants(candidate)
+    if has_same_consonants and len(word) >= MIN_LENGTH_FOR_VOWEL_EDITS:
         return True
     if distance == MAX_EDIT_COUNT:
         return False

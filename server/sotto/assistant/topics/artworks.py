@@ -1,16 +1,15 @@
 """Artworks and artists. Works that share a title or a surname share one topic."""
 
-from collections import defaultdict
-from dataclasses import replace
 from functools import partial
 
 from rapidfuzz import fuzz
 
+from sotto.assistant.artwork_index import ArtworkIndex
 from sotto.assistant.knowledge_service import Answer, build_answer
 from sotto.assistant.language.question import Question
 from sotto.assistant.language.words import split_words
 from sotto.assistant.schemas import LinkedScreen
-from sotto.assistant.topic_index import Topic
+from sotto.assistant.topic_matching import CANDIDATE_PHRASING_COUNT, Topic
 from sotto.assistant.topics.content import VisibleContent
 from sotto.assistant.topics.formatting import (
     build_link,
@@ -32,25 +31,27 @@ ART_CUE_WORDS = {
 MIN_NAME_SIMILARITY = 90
 
 
-def list_artwork_topics(content: VisibleContent) -> list[Topic]:
-    works_by_name: dict[str, list[Artwork]] = defaultdict(list)
-    for artwork in sorted(content.artworks, key=lambda work: _find_pin(content, work) is None):
-        names = (artwork.title, artwork.artist, *artwork.artist.split()[-1:])
-        for name in dict.fromkeys(name.casefold() for name in names if name):
-            works_by_name[name].append(artwork)
-    return [_build_topic(content, name, works) for name, works in works_by_name.items()]
+def find_artwork_candidates(
+    content: VisibleContent, index: ArtworkIndex, question: Question
+) -> list[Topic]:
+    """Return the topics that `question` may mean, with those of works on show first."""
+    displayed_topics, stored_topics = [], []
+    for name in index.find_names(question.terms, CANDIDATE_PHRASING_COUNT):
+        works = sorted(index.list_works(name), key=lambda work: _find_pin(content, work) is None)
+        if _find_pin(content, works[0]):
+            displayed_topics.append(_build_topic(content, name, works))
+        elif _is_named_explicitly(name, works, question):
+            stored_topics.append(_build_topic(content, name, works))
+    return displayed_topics + stored_topics
 
 
 def _build_topic(content: VisibleContent, name: str, works: list[Artwork]) -> Topic:
     details = dict.fromkeys(
         text for work in works for text in (work.artist, work.year, work.medium)
     )
-    topic = Topic(
+    return Topic(
         [name], " ".join([ARTWORK_CONTEXT, *details]), partial(_answer_works, content, works)
     )
-    if _find_pin(content, works[0]):
-        return topic
-    return replace(topic, is_eligible=partial(_is_named_explicitly, name, works))
 
 
 def _find_pin(content: VisibleContent, artwork: Artwork) -> MapPin | None:

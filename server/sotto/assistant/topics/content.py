@@ -18,7 +18,6 @@ class VisibleContent:
         self.zone = ZoneInfo(catalog.museum.time_zone)
         self.today = now.astimezone(self.zone).date()
         self.outlets = catalog.outlets
-        self.artworks = [artwork for artwork in catalog.artworks if not artwork.exclusive]
         self.exhibitions = sorted(
             (item for item in catalog.exhibitions if (item.end_date or date.max) >= self.today),
             key=lambda exhibition: (not exhibition.featured, exhibition.start_date),

@@ -1,6 +1,6 @@
 from sotto.assistant.knowledge_service import build_answer
 from sotto.assistant.models import FaqEntry
-from sotto.assistant.topic_index import Topic
+from sotto.assistant.topic_matching import Topic
 
 
 def list_faq_topics(entries: list[FaqEntry]) -> list[Topic]:

@@ -5,7 +5,7 @@ from itertools import groupby
 from sotto.assistant.knowledge_service import Answer, build_answer
 from sotto.assistant.language.days import WEEKDAY_NAMES, list_dates
 from sotto.assistant.language.question import Question
-from sotto.assistant.topic_index import Topic
+from sotto.assistant.topic_matching import Topic
 from sotto.assistant.topics.content import VisibleContent
 from sotto.assistant.topics.formatting import format_date, format_list
 from sotto.catalog.values import HoursException, OpeningPeriod

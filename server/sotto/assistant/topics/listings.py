@@ -8,7 +8,7 @@ from sotto.assistant.knowledge_service import Answer, build_answer
 from sotto.assistant.language.question import Question
 from sotto.assistant.language.terms import contains_terms, extract_terms
 from sotto.assistant.schemas import LinkedScreen, ScreenLink
-from sotto.assistant.topic_index import Topic
+from sotto.assistant.topic_matching import Topic
 from sotto.assistant.topics.content import VisibleContent
 from sotto.assistant.topics.formatting import (
     build_link,

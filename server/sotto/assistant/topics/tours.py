@@ -4,7 +4,7 @@ from operator import attrgetter
 from sotto.assistant.knowledge_service import Answer, build_answer
 from sotto.assistant.language.question import Question
 from sotto.assistant.schemas import LinkedScreen
-from sotto.assistant.topic_index import Topic
+from sotto.assistant.topic_matching import Topic
 from sotto.assistant.topics.content import VisibleContent
 from sotto.assistant.topics.formatting import build_link, format_list, join_sentences
 from sotto.catalog.enums import Audience, TourCategory

@@ -7,8 +7,6 @@ weighted share of the question's terms that a topic contains, tells whether the 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
-import bm25s  # type: ignore[import-untyped]
-
 from sotto.assistant.knowledge_service import Answer
 from sotto.assistant.language.question import Question
 from sotto.assistant.language.terms import (
@@ -18,6 +16,7 @@ from sotto.assistant.language.terms import (
     select_key_terms,
     sum_term_weights,
 )
+from sotto.assistant.term_index import TermIndex
 
 CANDIDATE_PHRASING_COUNT = 150
 MIN_COVERAGE = 0.7
@@ -34,7 +33,6 @@ class Topic:
     context: str
     """Further words that the answer accounts for, but that do not name the topic."""
     answer_question: Callable[[Question], Answer | None]
-    is_eligible: Callable[[Question], bool] = lambda _: True
 
 
 @dataclass(frozen=True)
@@ -56,46 +54,45 @@ class Match:
 
 
 class TopicIndex:
-    def __init__(self, topics: list[Topic], min_partial_match_term_count: int = 1) -> None:
-        self._min_partial_match_term_count = min_partial_match_term_count
-        self._topics: list[Topic] = []
-        phrasings: list[list[str]] = []
+    def __init__(self, topics: list[Topic]) -> None:
+        self._topics_by_phrasing_index: list[Topic] = []
+        self._phrasing_index = TermIndex[int]()
         for topic in topics:
             for terms in filter(None, map(extract_terms, topic.phrasings)):
-                self._topics.append(topic)
-                phrasings.append(sorted(terms))
-        self._retriever = bm25s.BM25()
-        if phrasings:
-            self._retriever.index(phrasings, show_progress=False)
+                self._phrasing_index.add_document(len(self._topics_by_phrasing_index), terms)
+                self._topics_by_phrasing_index.append(topic)
 
-    def find_match(self, question: Question) -> Match | None:
-        matches = [_compare_topic(topic, question) for topic in self._retrieve_topics(question)]
-        return max(
-            (match for match in matches if not match.is_partial and match.coverage >= MIN_COVERAGE),
-            key=lambda match: match.score,
-            default=None,
-        ) or self._find_partial_match(matches, question)
+    def find_candidates(self, question: Question) -> list[Topic]:
+        indexes = self._phrasing_index.find_keys(question.terms, CANDIDATE_PHRASING_COUNT)
+        topics = (self._topics_by_phrasing_index[index] for index in indexes)
+        return list({id(topic): topic for topic in topics}.values())
 
-    def _retrieve_topics(self, question: Question) -> list[Topic]:
-        if not (self._topics and question.terms):
-            return []
-        scores = self._retriever.get_scores(sorted(question.terms))
-        indexes = (-scores).argsort(kind="stable")[:CANDIDATE_PHRASING_COUNT]
-        topics = [self._topics[index] for index in indexes if scores[index] > 0]
-        unique_topics = {id(topic): topic for topic in topics}.values()
-        return [topic for topic in unique_topics if topic.is_eligible(question)]
 
-    def _find_partial_match(self, matches: list[Match], question: Question) -> Match | None:
-        """Without a whole phrasing, accept a topic only if no other contains every key term."""
-        key_terms = select_key_terms(question.terms)
-        is_specific = bool(key_terms - ASPECT_TERMS - INCIDENTAL_TERMS)
-        if not is_specific or len(key_terms) < self._min_partial_match_term_count:
-            return None
-        complete_matches = [match for match in matches if _is_named_in_part(match, key_terms)]
-        best_matches = [
-            match for match in complete_matches if key_terms <= match.phrasing_terms
-        ] or complete_matches
-        return best_matches[0] if len(best_matches) == 1 else None
+def find_match(
+    candidates: list[Topic], question: Question, min_partial_match_term_count: int = 1
+) -> Match | None:
+    """Return the best acceptable match. Of equal ones, the earlier candidate wins."""
+    matches = [_compare_topic(topic, question) for topic in candidates]
+    return max(
+        (match for match in matches if not match.is_partial and match.coverage >= MIN_COVERAGE),
+        key=lambda match: match.score,
+        default=None,
+    ) or _find_partial_match(matches, question, min_partial_match_term_count)
+
+
+def _find_partial_match(
+    matches: list[Match], question: Question, min_term_count: int
+) -> Match | None:
+    """Without a whole phrasing, accept a topic only if no other contains every key term."""
+    key_terms = select_key_terms(question.terms)
+    is_specific = bool(key_terms - ASPECT_TERMS - INCIDENTAL_TERMS)
+    if not is_specific or len(key_terms) < min_term_count:
+        return None
+    complete_matches = [match for match in matches if _is_named_in_part(match, key_terms)]
+    best_matches = [
+        match for match in complete_matches if key_terms <= match.phrasing_terms
+    ] or complete_matches
+    return best_matches[0] if len(best_matches) == 1 else None
 
 
 def _is_named_in_part(match: Match, key_terms: frozenset[str]) -> bool:
