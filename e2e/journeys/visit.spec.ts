@@ -49,6 +49,16 @@ test('an outlet opens on its pin, centred above the sheet', async ({ phone }) =>
   }).toPass({ timeout: 15_000 });
 });
 
+test('a visitor finds the toilets on another floor from a pin', async ({ phone }) => {
+  await phone.openApp('/map');
+  await phone.page.getByTestId('pin-toilets-1b').click();
+  await phone.press('Open');
+
+  await phone.press(/^Floor 2, Wing B, Toilets/);
+
+  await expect(phone.page.getByTestId('pin-toilets-2b')).toBeInViewport();
+});
+
 test('"Zoom in" doubles the distance between pins', async ({ phone }) => {
   await phone.openApp('/map');
   const initialDistance = await getLiftDistance(phone);

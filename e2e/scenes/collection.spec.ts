@@ -51,6 +51,14 @@ defineScene('scanner-denied', async (phone) => {
   await expect(phone.findControl('Open settings')).toBeVisible();
 });
 
+defineScene('scanner-checking', async (phone) => {
+  await phone.openApp('/scan');
+  await expect(phone.findControl('Torch', 'switch')).toBeVisible();
+  await phone.page.route(`${API_URL}/sync*`, () => {});
+  await scanCode(phone, 'GX:ABCD2345');
+  await expect(phone.findText('Checking this code…')).toBeVisible();
+});
+
 defineScene('enter-code', async (phone) => {
   await phone.openApp('/enter-code');
   await phone.findControl('Artwork code', 'textbox').fill('MZH2 E9');
@@ -72,7 +80,9 @@ defineScene('artwork-transcript', async (phone) => {
   await phone.openApp('/artwork/red-sails-at-evening');
   await phone.press(/^Listen/);
   await phone.press('Show transcript');
-  await phone.findControl(/^Part of/).scrollIntoViewIfNeeded();
+  await phone
+    .findControl('Hide transcript')
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 });
 
 defineScene('artwork-zoom', async (phone) => {
@@ -129,6 +139,12 @@ defineScene('search-no-results', async (phone) => {
   await phone.openApp('/search');
   await searchFor(phone, 'dinosaurs');
   await expect(phone.findText("No results for 'dinosaurs'")).toBeVisible();
+});
+
+defineScene('search-long-query', async (phone) => {
+  await phone.openApp('/search');
+  await searchFor(phone, `Dinosaurs in ${LONG_TEXT}`);
+  await expect(phone.findText(/^No results for/)).toBeVisible();
 });
 
 defineScene('collection-filtered', async (phone) => {

@@ -74,6 +74,12 @@ defineScene('map-plan-missing', async (phone) => {
   await expect(phone.findText('This plan isn’t saved yet')).toBeVisible();
 });
 
+defineScene('map-plan-downloading', async (phone) => {
+  await phone.page.route(`${API_URL}/media/*`, () => {});
+  await phone.openApp('/map');
+  await expect(phone.page.getByTestId('pin-cafe')).toBeVisible();
+});
+
 defineScene('map-empty', async (phone) => {
   await removeContent(phone);
   await phone.openApp('/map');

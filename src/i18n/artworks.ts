@@ -6,8 +6,6 @@ export const artworkStrings = {
   exclusive: 'App-only work',
   noImage: 'No picture of this work yet',
   openZoom: 'Look closer',
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   listen: 'Listen',
   watch: 'Watch',
   showTranscript: 'Show transcript',
@@ -31,6 +29,7 @@ export const unlockStrings = {
   locked: 'Locked',
   silhouette: 'Silhouette of a locked work',
   lockedTitle: 'This work is locked',
+  lockedMessage: 'It can only be seen in the app, once you’ve scanned its code in the museum.',
   hint: 'Find the code in the galleries',
   scan: 'Scan a code',
   empty: {

@@ -27,7 +27,8 @@ export const listingStrings = {
   continueTour: 'Continue tour',
   about: 'About',
   toursHeading: 'Audio tours',
-  artworks: 'Explore the artworks',
+  artworksHeading: 'Artworks',
+  checkAgain: 'Check again',
 };
 
 export const outletStrings = {

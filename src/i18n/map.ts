@@ -26,6 +26,7 @@ export const mapStrings = {
     message: 'The floor plans appear here as soon as they are ready.',
   },
   noFeatures: { title: 'Nothing marked here', message: 'Try another floor or wing.' },
+  planPending: 'This plan hasn’t finished downloading',
   planMissing: {
     title: 'This plan isn’t saved yet',
     message: 'Connect once to fetch it. The list still shows what’s on this floor.',

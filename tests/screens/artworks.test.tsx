@@ -59,13 +59,20 @@ describe('Artwork Detail', () => {
     expect(getPathname()).toBe('/locate');
   });
 
-  test('opens and closes the zoom viewer', async () => {
+  test('opens the zoom viewer', async () => {
     await renderApp('/artwork/red-sails');
 
     await press('Look closer: Picture of Red Sails');
+
     expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
+  });
+
+  test('closes the zoom viewer', async () => {
+    await renderApp('/artwork/red-sails');
+    await press(/^Look closer/);
 
     await press('Close');
+
     expect(screen.queryByRole('button', { name: 'Zoom in' })).toBeNull();
   });
 
@@ -137,6 +144,13 @@ describe('a locked work', () => {
     expect(screen.getByText("No results for 'harbourmaster'")).toBeOnTheScreen();
   });
 
+  test('is not among its exhibition’s artworks', async () => {
+    await renderApp('/exhibition/harbour');
+
+    expect(screen.getByText('Red Sails')).toBeOnTheScreen();
+    expect(screen.queryByText(LOCKED_TITLE)).toBeNull();
+  });
+
   test.each(['/search', '/search?exhibitionId=harbour'])(
     'cannot be reached by browsing %s',
     async (url) => {
@@ -189,6 +203,14 @@ describe('Unlocked Works', () => {
     const { getPathname } = await renderApp('/you');
 
     await press('Unlocked Works, 0 of 1');
+
+    expect(getPathname()).toBe('/unlocked-works');
+  });
+
+  test('opens from the scanner', async () => {
+    const { getPathname } = await renderApp('/scan');
+
+    await press('Unlocked Works');
 
     expect(getPathname()).toBe('/unlocked-works');
   });

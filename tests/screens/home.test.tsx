@@ -74,6 +74,18 @@ test('offers to continue a tour in progress after a restart', async () => {
   expect(screen.getByRole('button', { name: /^Continue, Harbour Stories/ })).toBeVisible();
 });
 
+test('"Check again" on an empty Home fetches what has been published since', async () => {
+  const emptyLists = { exhibitions: [], events: [], outlets: [], tours: [], stops: [] };
+  const { server } = await renderWithCatalog('/', emptyLists);
+  server.publishChanges({
+    exhibitions: [buildExhibition({ id: 'a', title: 'Boats', featured: true })],
+  });
+
+  await press('Check again');
+
+  expect(screen.getByText('Boats')).toBeVisible();
+});
+
 test('renders without the artwork index', async () => {
   const { services } = await renderApp();
 

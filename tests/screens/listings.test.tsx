@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { API_URL } from '../fakes/fake-api-server';
+import type { FakeDevice } from '../fakes/fake-device';
 import { buildEvent, buildExhibition, buildOutlet } from '../fixtures/records';
 import { perform, press, renderApp } from '../support/render-app';
 import { renderWithCatalog } from '../support/render-with-catalog';
@@ -24,6 +25,15 @@ const events = [
 
 function listTexts(pattern: RegExp): string[] {
   return screen.queryAllByText(pattern).map((element) => element.props.children);
+}
+
+async function pickRange(device: FakeDevice, startDate: string, endDate: string): Promise<void> {
+  await press('Pick dates');
+  await press(/^From, /);
+  await perform(() => device.datePicker.confirmDialog(new Date(`${startDate}T12:00:00Z`)));
+  await press(/^To, /);
+  await perform(() => device.datePicker.confirmDialog(new Date(`${endDate}T12:00:00Z`)));
+  await press('Show these dates');
 }
 
 describe('What’s On', () => {
@@ -91,15 +101,17 @@ describe('What’s On', () => {
 
   test('a picked range includes both of its ends', async () => {
     const { device } = await renderWithCatalog('/whats-on?tab=events', { events });
-    await press('Pick dates');
 
-    await press(/^From, /);
-    await perform(() => device.datePicker.confirmDialog(new Date('2027-01-16T12:00:00Z')));
-    await press(/^To, /);
-    await perform(() => device.datePicker.confirmDialog(new Date('2027-01-20T12:00:00Z')));
-    await press('Show these dates');
+    await pickRange(device, '2027-01-16', '2027-01-20');
 
     expect(listTexts(/talk$/)).toEqual(['Saturday talk', 'Wednesday talk']);
+  });
+
+  test('a picked range becomes the selected filter', async () => {
+    const { device } = await renderApp('/whats-on');
+
+    await pickRange(device, '2027-01-16', '2027-01-20');
+
     expect(screen.getByRole('radio', { name: '16 Jan – 20 Jan' })).toBeChecked();
   });
 
@@ -113,10 +125,17 @@ describe('What’s On', () => {
     expect(screen.getByRole('button', { name: 'To, Thu 1 Jul 2027' })).toBeVisible();
   });
 
-  test('an empty result offers to clear the filter', async () => {
+  test('a filter without matches says that nothing is scheduled', async () => {
+    await renderApp('/whats-on?tab=upcoming');
+
+    await press('Today', 'radio');
+
+    expect(screen.getByText('Nothing scheduled for these dates')).toBeVisible();
+  });
+
+  test('"Show all dates" clears the filter', async () => {
     await renderApp('/whats-on?tab=upcoming');
     await press('Today', 'radio');
-    expect(screen.getByText('Nothing scheduled for these dates')).toBeVisible();
 
     await press('Show all dates');
 
@@ -166,7 +185,8 @@ describe('Detail', () => {
 
   test.each([
     [/^Kids, Harbour Detectives/, '/tour/detectives'],
-    [/^Explore the artworks/, '/search'],
+    [/^Red Sails, Ada Lin/, '/artwork/red-sails'],
+    ['See all: Artworks', '/search'],
   ])('an exhibition’s %s opens %s', async (name, expectedPathname) => {
     const app = await renderApp('/exhibition/harbour');
 

@@ -22,9 +22,14 @@ async function submitCode(text: string): Promise<void> {
 }
 
 describe('camera permission', () => {
-  test('is not requested until the scanner opens', async () => {
+  test('is not requested at launch', async () => {
     const { device } = await renderApp('/');
+
     expect(device.camera.promptCount).toBe(0);
+  });
+
+  test('is requested when the scanner opens', async () => {
+    const { device } = await renderApp('/');
 
     await press('Scan', 'tab');
 
@@ -103,15 +108,22 @@ describe('the camera', () => {
     expect(device.camera.activeView).not.toBeNull();
   });
 
-  test('suspends raise to ear only while it is scanning', async () => {
+  test('suspends raise to ear while it is scanning', async () => {
     const { device, services } = await renderApp('/scan');
     await perform(() => services.playback.playTour(harbourTour));
 
     await perform(() => device.holdPose('raised'));
-    expect(device.audioOutput.route).toBe('speaker');
 
+    expect(device.audioOutput.route).toBe('speaker');
+  });
+
+  test('restores raise to ear on leaving the tab', async () => {
+    const { device, services } = await renderApp('/scan');
+    await perform(() => services.playback.playTour(harbourTour));
     await press('Tours', 'tab');
+
     await perform(() => device.holdPose('raised'));
+
     expect(device.audioOutput.route).toBe('earpiece');
   });
 });

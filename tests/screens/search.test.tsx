@@ -212,6 +212,11 @@ describe('the collection', () => {
     await renderWithCatalog('/search?exhibitionId=salt', { artworks });
 
     expect(screen.queryByText('Salt and Stone')).toBeNull();
+  });
+
+  test('opens unfiltered from a link to an ended exhibition', async () => {
+    await renderWithCatalog('/search?exhibitionId=salt', { artworks });
+
     expect(listTitles()).toEqual(['Quay', 'Peak', 'Wall']);
   });
 

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { ThumbnailRow } from '@/components/catalog/thumbnail-row';
 import { CommentsSection } from '@/components/comments/comments-section';
 import { FavouriteButton } from '@/components/favourites/favourite-button';
+import { DetailTitle } from '@/components/listings/detail-title';
 import { showOnMap } from '@/components/map/show-on-map';
 import { Screen, useScreenContentStyle } from '@/components/navigation/screen';
 import { Button } from '@/components/ui/button';
@@ -20,9 +21,6 @@ import type { Artwork } from '@/types/catalog';
 
 import { ArtworkPicture } from './artwork-picture';
 import { ArtworkStop } from './artwork-stop';
-
-// Beyond this, a title in the heading size would fill a small screen.
-const MAX_HEADING_LENGTH = 60;
 
 export function ArtworkDetailScreen({ artwork }: { artwork: Artwork }) {
   const styles = useStyles();
@@ -49,12 +47,7 @@ export function ArtworkDetailScreen({ artwork }: { artwork: Artwork }) {
                   {artworkStrings.exclusive}
                 </Text>
               )}
-              <Text
-                role="heading"
-                variant={artwork.title.length > MAX_HEADING_LENGTH ? 'title' : 'heading'}
-              >
-                {artwork.title}
-              </Text>
+              <DetailTitle title={artwork.title} />
               {byline !== '' && <Text tone="accent">{byline}</Text>}
               {details !== '' && (
                 <Text variant="small" tone="secondaryText">
@@ -72,7 +65,7 @@ export function ArtworkDetailScreen({ artwork }: { artwork: Artwork }) {
             {pinId !== undefined && (
               <Button
                 label={mapStrings.showOnMap}
-                icon="location-outline"
+                icon="map-outline"
                 variant="outline"
                 onPress={() => showOnMap(pinId)}
               />

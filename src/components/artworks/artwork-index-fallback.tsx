@@ -3,26 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useCatalogState } from '@/hooks/use-catalog';
-import { useServices } from '@/hooks/use-services';
+import { useSyncAction } from '@/hooks/use-sync-action';
 import { artworkStrings } from '@/i18n/artworks';
 import { commonStrings } from '@/i18n/common';
 import { radii, spacing } from '@/theme/metrics';
 
 /** Shown while the artwork index is null: a skeleton, or a retry if it could not be fetched. */
 export function ArtworkIndexFallback({ shape }: { shape: 'grid' | 'detail' }) {
-  const { catalogRepository } = useServices();
-  const { isSyncing, syncFailure } = useCatalogState((state) => state);
+  const syncFailure = useCatalogState((state) => state.syncFailure);
+  const retryAction = useSyncAction(commonStrings.tryAgain);
   if (!syncFailure) return shape === 'grid' ? <GridSkeleton /> : <DetailSkeleton />;
 
   return (
     <EmptyState
       icon="cloud-offline-outline"
       {...artworkStrings.indexUnavailable}
-      action={{
-        label: commonStrings.tryAgain,
-        isBusy: isSyncing,
-        onPress: () => void catalogRepository.syncCatalog(),
-      }}
+      action={retryAction}
     />
   );
 }

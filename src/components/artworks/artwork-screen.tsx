@@ -1,5 +1,7 @@
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
 import { ScrollScreen } from '@/components/navigation/screen';
+import { EnterCodeButton } from '@/components/scanner/manual-entry-buttons';
+import { Text } from '@/components/ui/text';
 import { useUnlocks } from '@/hooks/use-artworks';
 import { useArtworkIndex } from '@/hooks/use-catalog';
 import { unlockStrings } from '@/i18n/artworks';
@@ -27,8 +29,10 @@ export function ArtworkScreen({ artworkId }: { artworkId: string }) {
   if (!isArtworkLocked(artwork, unlocks)) return <ArtworkDetailScreen artwork={artwork} />;
   return (
     <ScrollScreen title={unlockStrings.lockedTitle}>
+      <Text tone="secondaryText">{unlockStrings.lockedMessage}</Text>
       <LockedWorkCard artwork={artwork} />
       <ScanButton />
+      <EnterCodeButton />
     </ScrollScreen>
   );
 }

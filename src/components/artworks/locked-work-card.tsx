@@ -13,18 +13,17 @@ import { useMediaUri } from '@/hooks/use-media-uri';
 import { unlockStrings } from '@/i18n/artworks';
 import { mapStrings } from '@/i18n/map';
 import { joinDetails } from '@/lib/format/format-quantities';
-import { getImageFile } from '@/lib/media/media-file';
+import { getImageFile, getSilhouetteImage } from '@/lib/media/media-file';
 import { radii, spacing } from '@/theme/metrics';
 import { ColorSchemeContext } from '@/theme/use-theme';
 import type { Artwork } from '@/types/catalog';
 
-const SILHOUETTE_HEIGHT = 168;
+const SILHOUETTE_ASPECT_RATIO = 1.5;
 
 /** Shows only the silhouette and the gallery: nothing that names or describes the work. */
 export function LockedWorkCard({ artwork }: { artwork: Artwork }) {
   const { exhibition, pinId, location } = useArtworkPlacement(artwork);
-  const silhouette = { imageUrl: artwork.silhouetteUrl, imageDetails: artwork.silhouetteDetails };
-  const silhouetteUri = useMediaUri(getImageFile(silhouette, 'thumbnail'));
+  const silhouetteUri = useMediaUri(getImageFile(getSilhouetteImage(artwork), 'thumbnail'));
 
   return (
     <View style={[useCardStyles().surface, styles.card]}>
@@ -35,7 +34,7 @@ export function LockedWorkCard({ artwork }: { artwork: Artwork }) {
             accessibilityLabel=""
             source={silhouetteUri}
             contentFit="contain"
-            style={StyleSheet.absoluteFill}
+            style={styles.silhouette}
           />
         ) : (
           <Icon name="help" size={72} tone="onGold" />
@@ -76,7 +75,8 @@ export function LockedWorkCard({ artwork }: { artwork: Artwork }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.xl },
-  picture: { height: SILHOUETTE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  picture: { aspectRatio: SILHOUETTE_ASPECT_RATIO, alignItems: 'center', justifyContent: 'center' },
+  silhouette: { position: 'absolute', inset: spacing.xl },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.lg },
   texts: { flex: 1, gap: spacing.xxs },

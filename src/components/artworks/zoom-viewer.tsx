@@ -5,10 +5,10 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ZoomButtons } from '@/components/map/zoom-buttons';
 import { IconButton } from '@/components/ui/icon-button';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { useMediaUri } from '@/hooks/use-media-uri';
-import { artworkStrings } from '@/i18n/artworks';
 import { commonStrings } from '@/i18n/common';
 import { fitSize } from '@/lib/artworks/zoom-transform';
 import { getImageFile } from '@/lib/media/media-file';
@@ -55,20 +55,11 @@ export function ZoomViewer({ artwork, imageDetails, onClose }: Props) {
         <View style={[styles.controls, { top: top + spacing.sm }]}>
           <IconButton icon="close" label={commonStrings.close} variant="glass" onPress={onClose} />
         </View>
-        <View style={[styles.controls, { bottom: bottom + spacing.lg }]}>
-          <IconButton
-            icon="add"
-            label={artworkStrings.zoomIn}
-            variant="glass"
-            onPress={() => zoomBy(BUTTON_ZOOM_FACTOR)}
-          />
-          <IconButton
-            icon="remove"
-            label={artworkStrings.zoomOut}
-            variant="glass"
-            onPress={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
-          />
-        </View>
+        <ZoomButtons
+          onZoomIn={() => zoomBy(BUTTON_ZOOM_FACTOR)}
+          onZoomOut={() => zoomBy(1 / BUTTON_ZOOM_FACTOR)}
+          style={[styles.controls, { bottom: bottom + spacing.lg }]}
+        />
       </ColorSchemeContext>
     </ModalLayer>
   );
@@ -77,5 +68,5 @@ export function ZoomViewer({ artwork, imageDetails, onClose }: Props) {
 const styles = StyleSheet.create({
   dialog: { overflow: 'hidden', backgroundColor: brandColors.black },
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  controls: { position: 'absolute', right: spacing.gutter, gap: spacing.sm },
+  controls: { position: 'absolute', right: spacing.gutter },
 });

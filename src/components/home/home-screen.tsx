@@ -5,13 +5,13 @@ import { CoverCarousel } from '@/components/catalog/cover-carousel';
 import { SyncStatus } from '@/components/catalog/sync-status';
 import { EventRow } from '@/components/listings/event-row';
 import { ExhibitionCard } from '@/components/listings/exhibition-card';
+import { UnpublishedState } from '@/components/listings/unpublished-state';
 import { HeroScreen } from '@/components/navigation/hero-screen';
 import { OutletRow } from '@/components/outlets/outlet-row';
 import { ContinueCard } from '@/components/tours/continue-card';
 import { TourCard } from '@/components/tours/tour-card';
 import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
-import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useMuseumDate } from '@/hooks/use-app-status';
 import { useCatalog } from '@/hooks/use-catalog';
@@ -22,8 +22,8 @@ import { homeStrings } from '@/i18n/home';
 import { outletStrings } from '@/i18n/listings';
 import { getEventDates, listFeaturedExhibitions } from '@/lib/listings/listings';
 
+import { HomeCaption } from './home-caption';
 import { HomeTiles } from './home-tiles';
-import { OpeningHours } from './opening-hours';
 import { SearchLink } from './search-link';
 import { WeekHoursCard } from './week-hours-card';
 
@@ -38,6 +38,9 @@ export function HomeScreen() {
   const todayEvents = useScheduledEvents().filter(
     (event) => getEventDates(event, museum).startDate <= today,
   );
+  const hasSections = [featuredExhibitions, todayEvents, tours, outlets].some(
+    ({ length }) => length > 0,
+  );
 
   return (
     <HeroScreen
@@ -51,7 +54,7 @@ export function HomeScreen() {
           onPress={() => router.push('/assistant')}
         />
       }
-      caption={<OpeningHours />}
+      caption={<HomeCaption />}
     >
       <SearchLink />
       <ContinueCard />
@@ -60,7 +63,7 @@ export function HomeScreen() {
         floorCount={mapFloors.length}
         todayEventCount={todayEvents.length}
       />
-      {museum.notice && <Notice icon="megaphone-outline" message={museum.notice} />}
+      {!hasSections && <UnpublishedState icon="sparkles-outline" {...homeStrings.empty} />}
       {featuredExhibitions.length > 0 && (
         <Section title={homeStrings.featuredHeading} href="/whats-on">
           <CoverCarousel>

@@ -15,6 +15,7 @@ import { mapStrings } from '@/i18n/map';
 import { spacing } from '@/theme/metrics';
 import type { Exhibition, MuseumEvent } from '@/types/catalog';
 
+import { DetailTitle } from './detail-title';
 import { FactRow } from './fact-row';
 import { describeFloorAndWing } from './listing-text';
 
@@ -44,9 +45,7 @@ export function ListingDetail(props: Props) {
           <Text variant="eyebrow" tone="accent">
             {eyebrow}
           </Text>
-          <Text role="heading" variant="heading">
-            {listing.title}
-          </Text>
+          <DetailTitle title={listing.title} />
         </>
       }
     >

@@ -48,6 +48,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   tab: {
     flexGrow: 1,
+    minWidth: '28%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -26,6 +26,7 @@ import { EventRow } from './event-row';
 import { ExhibitionCard } from './exhibition-card';
 import { describeDay } from './listing-text';
 import { SegmentedTabs } from './segmented-tabs';
+import { UnpublishedState } from './unpublished-state';
 
 const TABS = ['exhibitions', 'events', 'upcoming'] as const;
 
@@ -118,12 +119,15 @@ function ListingRow({ row }: { row: Row }) {
 
 function NothingScheduled({ onClearFilter }: { onClearFilter: (() => void) | null }) {
   const { title, filteredMessage, unfilteredMessage, action } = listingStrings.empty;
+  const icon = 'calendar-outline';
+  if (!onClearFilter)
+    return <UnpublishedState icon={icon} title={title} message={unfilteredMessage} />;
   return (
     <EmptyState
-      icon="calendar-outline"
+      icon={icon}
       title={title}
-      message={onClearFilter ? filteredMessage : unfilteredMessage}
-      action={onClearFilter ? { label: action, onPress: onClearFilter } : undefined}
+      message={filteredMessage}
+      action={{ label: action, onPress: onClearFilter }}
     />
   );
 }

@@ -1,10 +1,12 @@
-import { describeOpening } from '@/components/listings/listing-text';
+import { describeFloorAndWing, describeOpening } from '@/components/listings/listing-text';
 import type { IconName } from '@/components/ui/icon';
+import { commonStrings } from '@/i18n/common';
 import { listingStrings, outletStrings } from '@/i18n/listings';
 import { mapStrings } from '@/i18n/map';
+import { joinDetails } from '@/lib/format/format-quantities';
 import type { MapFeature } from '@/lib/map/map-features';
 import { type PinColors, pinColors } from '@/theme/pin-colors';
-import type { ImageFields, Outlet } from '@/types/catalog';
+import type { ImageFields, Museum, Outlet } from '@/types/catalog';
 
 const OUTLET_ICONS: Record<Outlet['type'], IconName> = {
   restaurant: 'restaurant',
@@ -18,11 +20,13 @@ const SYMBOLS = {
   artwork: { icon: 'color-palette', colors: pinColors.highlight },
   room: { icon: 'flag', colors: pinColors.highlight },
   venue: { icon: 'people', colors: pinColors.venue },
-  toilet: { icon: 'man', colors: pinColors.toilet },
+  toilet: { icon: 'woman', secondIcon: 'man', colors: pinColors.toilet },
   lift: { icon: 'swap-vertical', colors: pinColors.lift },
 } as const;
 
-export function getFeatureSymbol(feature: MapFeature): { icon: IconName; colors: PinColors } {
+type SymbolAppearance = { icon: IconName; secondIcon?: IconName; colors: PinColors };
+
+export function getFeatureSymbol(feature: MapFeature): SymbolAppearance {
   return feature.kind === 'outlet'
     ? { icon: OUTLET_ICONS[feature.outlet.type], colors: pinColors.outlet }
     : SYMBOLS[feature.kind];
@@ -59,4 +63,13 @@ export function summarizeFeature(feature: MapFeature, today: string): FeatureSum
 /** Returns the name of the feature's room, unless that would repeat its title or type. */
 export function getRoomName({ kind, pin }: MapFeature): string | null {
   return kind === 'exhibition' || kind === 'stop' || kind === 'artwork' ? pin.name : null;
+}
+
+/** Names either the room or the building, because both would not fit on one line. */
+export function describeFeatureLocation(feature: MapFeature, museum: Museum): string {
+  const { pin } = feature;
+  const roomName = getRoomName(feature);
+  return roomName
+    ? joinDetails(roomName, commonStrings.floorAndWing(pin.level, pin.wing))
+    : describeFloorAndWing(pin, museum);
 }

@@ -4,7 +4,6 @@ import { SyncStatus } from '@/components/catalog/sync-status';
 import { useScreenContentStyle } from '@/components/navigation/screen';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup } from '@/components/ui/list-row';
-import { SectionHeader } from '@/components/ui/section-header';
 import { mapStrings } from '@/i18n/map';
 import type { MapFeature } from '@/lib/map/map-features';
 
@@ -16,11 +15,10 @@ type Props = { selection: MapSelection; onSelect(feature: MapFeature): void };
 
 /** The floor's pins as rows. A screen reader cannot reach MapLibre's markers on Android. */
 export function FeatureList({ selection, onSelect }: Props) {
-  const { floor, wing, visibleFeatures, selectWing } = selection;
+  const { wing, visibleFeatures, selectWing } = selection;
   return (
     <ScrollView contentContainerStyle={useScreenContentStyle()}>
       <WingFilter wing={wing} onSelect={selectWing} />
-      {floor?.name ? <SectionHeader title={floor.name} /> : null}
       {visibleFeatures.length === 0 ? (
         <EmptyState icon="location-outline" {...mapStrings.noFeatures} />
       ) : (

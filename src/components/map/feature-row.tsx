@@ -22,11 +22,10 @@ type Props = { feature: MapFeature; onPress(): void };
 export function FeatureRow({ feature, onPress }: Props) {
   const { museum } = useCatalog();
   const { title, eyebrow } = summarizeFeature(feature, useMuseumDate());
-  const details = joinDetails(
-    !isFacility(feature) && eyebrow,
-    getRoomName(feature),
-    describeWing(feature.pin.wing, museum),
-  );
+  const { wing } = feature.pin;
+  const details = isFacility(feature)
+    ? describeWing(wing, museum)
+    : joinDetails(eyebrow, getRoomName(feature), commonStrings.wing(wing));
   return <SymbolRow feature={feature} title={title} details={details} onPress={onPress} />;
 }
 

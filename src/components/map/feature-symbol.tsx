@@ -8,12 +8,14 @@ import { radii } from '@/theme/metrics';
 import { getFeatureSymbol } from './feature-appearance';
 
 const LARGE_NUMBER_MIN_SIZE = 40;
+// A figure fills only the middle of its glyph, so a pair overlaps.
+const ICON_OVERLAP_FRACTION = 0.22;
 
 type Props = { feature: MapFeature; size: number; style?: StyleProp<ViewStyle> };
 
 /** A disc in the feature's colour, with its icon or its stop number. */
 export function FeatureSymbol({ feature, size, style }: Props) {
-  const { icon, colors } = getFeatureSymbol(feature);
+  const { icon, secondIcon, colors } = getFeatureSymbol(feature);
   return (
     <View
       aria-hidden
@@ -30,10 +32,23 @@ export function FeatureSymbol({ feature, size, style }: Props) {
       ) : (
         <Ionicons name={icon} size={size / 2} color={colors.glyph} />
       )}
+      {secondIcon && (
+        <Ionicons
+          name={secondIcon}
+          size={size / 2}
+          color={colors.glyph}
+          style={{ marginLeft: -size * ICON_OVERLAP_FRACTION }}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  disc: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
 });

@@ -1,26 +1,25 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SyncStatus } from '@/components/catalog/sync-status';
-import { IconButton } from '@/components/ui/icon-button';
-import { useIsOnline } from '@/hooks/use-app-status';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useServices } from '@/hooks/use-services';
 import { commonStrings } from '@/i18n/common';
 import { mapStrings } from '@/i18n/map';
 import { getFloorCorners, toLngLat } from '@/lib/map/floor-geometry';
 import { isFacility, listDistinctPinFeatures, type MapFeature } from '@/lib/map/map-features';
-import { radii, sizes, spacing } from '@/theme/metrics';
-import { createStylesHook, useTheme } from '@/theme/use-theme';
+import { sizes, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/use-theme';
 
 import { FeatureShortcuts } from './feature-shortcuts';
 import { PinMarker } from './pin-marker';
 import { PinSheet } from './pin-sheet';
+import { PlanStatus } from './plan-status';
 import type { FloorImageState } from './use-floor-image';
 import { useMapCamera } from './use-map-camera';
 import type { MapSelection } from './use-map-selection';
 import { WingFilter } from './wing-filter';
+import { ZoomButtons } from './zoom-buttons';
 
 const CHIP_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
 /** The least height of plan that the sheet leaves uncovered. It fits both zoom buttons. */
@@ -40,8 +39,6 @@ export function FloorPlan({ image, size, selection, nextStopFeature }: Props) {
   const { wing, visibleFeatures, selectedFeature, selectFeature } = selection;
   const { floorMap } = useServices().device;
   const { colors } = useTheme();
-  const styles = useStyles();
-  const isOnline = useIsOnline();
   const barsHeight = useBottomInset();
   const [sheetHeight, setSheetHeight] = useState(0);
 
@@ -87,23 +84,12 @@ export function FloorPlan({ image, size, selection, nextStopFeature }: Props) {
         </View>
       )}
       <View style={[styles.overlay, { bottom: selectedFeature ? sheetHeight : barsHeight }]}>
-        {!isOnline && !selectedFeature && (
-          <View style={styles.syncStatus}>
-            <SyncStatus />
-          </View>
-        )}
-        <View style={styles.zoomButtons}>
-          <IconButton
-            icon="add"
-            variant="glass"
-            label={mapStrings.zoomIn}
-            onPress={() => zoomBy(1)}
-          />
-          <IconButton
-            icon="remove"
-            variant="glass"
-            label={mapStrings.zoomOut}
-            onPress={() => zoomBy(-1)}
+        <View style={styles.controls}>
+          {!selectedFeature && <PlanStatus isStored={image.isStored} />}
+          <ZoomButtons
+            onZoomIn={() => zoomBy(1)}
+            onZoomOut={() => zoomBy(-1)}
+            style={styles.zoomButtons}
           />
         </View>
         {!selectedFeature && (
@@ -127,7 +113,7 @@ export function FloorPlan({ image, size, selection, nextStopFeature }: Props) {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   map: { flex: 1 },
   overlay: {
     position: 'absolute',
@@ -138,14 +124,12 @@ const useStyles = createStylesHook((colors) => ({
   },
   top: { top: 0 },
   topFade: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  zoomButtons: { alignSelf: 'flex-end', gap: spacing.sm, marginBottom: spacing.sm },
-  syncStatus: {
-    position: 'absolute',
-    left: spacing.gutter,
-    bottom: CHIP_ROW_HEIGHT,
-    maxWidth: '72%',
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.lg,
-    backgroundColor: colors.glass,
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+    pointerEvents: 'box-none',
   },
-}));
+  zoomButtons: { marginLeft: 'auto' },
+});

@@ -1,25 +1,14 @@
-import { useState } from 'react';
-import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
-
 import { SyncStatus } from '@/components/catalog/sync-status';
+import { UnpublishedState } from '@/components/listings/unpublished-state';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
-import { Screen, ScrollScreen, useScreenContentStyle } from '@/components/navigation/screen';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { Text } from '@/components/ui/text';
-import { useIsOnline } from '@/hooks/use-app-status';
+import { ScrollScreen } from '@/components/navigation/screen';
 import { type MapTarget, useMapContent } from '@/hooks/use-map-content';
 import { commonStrings } from '@/i18n/common';
 import { mapStrings } from '@/i18n/map';
-import type { MapContent, MapFeature } from '@/lib/map/map-features';
-import { spacing } from '@/theme/metrics';
-import type { MapFloor } from '@/types/catalog';
+import type { MapContent } from '@/lib/map/map-features';
 
-import { FeatureList } from './feature-list';
-import { FloorPlan } from './floor-plan';
-import { FloorSwitcher } from './floor-switcher';
-import { useFloorImage } from './use-floor-image';
-import { type MapSelection, useMapSelection } from './use-map-selection';
+import { FloorScreen } from './floor-screen';
+import { useMapSelection } from './use-map-selection';
 
 /** Shows the whole museum, or opens on the pin or the tour that `target` names. */
 export function MapScreen({ target = {} }: { target?: MapTarget }) {
@@ -38,104 +27,8 @@ function MuseumMap({ content }: { content: MapContent }) {
   }
   return (
     <ScrollScreen isRefreshable title={commonStrings.tabs.map}>
-      <EmptyState icon="map-outline" {...mapStrings.noFloors} />
+      <UnpublishedState icon="map-outline" {...mapStrings.noFloors} />
       <SyncStatus />
     </ScrollScreen>
   );
 }
-
-type FloorScreenProps = { floor: MapFloor; features: MapFeature[]; selection: MapSelection };
-
-function FloorScreen({ floor, features, selection }: FloorScreenProps) {
-  const [isListView, setIsListView] = useState(false);
-  const [size, setSize] = useState<LayoutRectangle | null>(null);
-  const image = useFloorImage(floor);
-  const isOnline = useIsOnline();
-  const stopFeatures = features.filter((feature) => feature.kind === 'stop');
-  const selectedStopIndex = stopFeatures.findIndex(
-    ({ id }) => id === selection.selectedFeature?.id,
-  );
-  const tourTitle = stopFeatures[0]?.content.tour.title;
-
-  function renderBody() {
-    if (isListView) {
-      return (
-        <FeatureList
-          selection={selection}
-          onSelect={(feature) => {
-            selection.selectFeature(feature);
-            setIsListView(false);
-          }}
-        />
-      );
-    }
-    // A selected pin keeps its sheet, which says where it is even without the plan.
-    if (!image.isStored && !isOnline && !selection.selectedFeature) {
-      return <MissingPlan onShowList={() => setIsListView(true)} />;
-    }
-    return (
-      size && (
-        <FloorPlan
-          image={image}
-          size={size}
-          selection={selection}
-          nextStopFeature={selectedStopIndex >= 0 ? stopFeatures[selectedStopIndex + 1] : undefined}
-        />
-      )
-    );
-  }
-
-  return (
-    <Screen
-      title={commonStrings.floor(floor.level)}
-      actions={
-        <IconButton
-          icon={isListView ? 'map-outline' : 'list'}
-          variant="glass"
-          label={isListView ? mapStrings.showPlan : mapStrings.showList}
-          onPress={() => setIsListView(!isListView)}
-        />
-      }
-    >
-      {tourTitle && (
-        <Text variant="eyebrow" tone="accent" numberOfLines={1} style={styles.tourTitle}>
-          {tourTitle}
-        </Text>
-      )}
-      <FloorSwitcher
-        levels={selection.floors.map(({ level }) => level)}
-        selectedLevel={floor.level}
-        markedLevels={new Set(stopFeatures.map(({ pin }) => pin.level))}
-        onSelect={selection.selectFloor}
-      />
-      <View
-        testID="map-area"
-        // A hidden tab is laid out with no size, from which no zoom level can be derived.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
-        style={styles.body}
-      >
-        {renderBody()}
-      </View>
-    </Screen>
-  );
-}
-
-function MissingPlan({ onShowList }: { onShowList(): void }) {
-  const { title, message, action } = mapStrings.planMissing;
-  return (
-    <ScrollView contentContainerStyle={useScreenContentStyle()}>
-      <EmptyState
-        icon="cloud-offline-outline"
-        title={title}
-        message={message}
-        action={{ label: action, onPress: onShowList }}
-      />
-      <SyncStatus />
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  tourTitle: { marginTop: -spacing.sm, marginBottom: spacing.sm, marginHorizontal: spacing.gutter },
-  body: { flex: 1, marginTop: spacing.md, overflow: 'hidden' },
-});

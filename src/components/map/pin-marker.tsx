@@ -13,7 +13,9 @@ const TIP_SIZE = 6;
 /** Its frame keeps one size, as a native marker requires. Its tip is at the bottom edge. */
 export function PinMarker({ feature, isSelected }: { feature: MapFeature; isSelected: boolean }) {
   const restingSize = isFacility(feature) ? DISC_SIZES.facility : DISC_SIZES.regular;
-  const outlineColor = isSelected ? brandColors.onGold : brandColors.white;
+  // A gold disc with a white outline is lost on a wooden floor.
+  const outlineColor =
+    isSelected || feature.kind === 'stop' ? brandColors.onGold : brandColors.white;
   return (
     <View collapsable={false} style={styles.frame}>
       <FeatureSymbol

@@ -4,7 +4,6 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CatalogImage } from '@/components/catalog/catalog-image';
-import { describeFloorAndWing } from '@/components/listings/listing-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { SheetPanel } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -14,11 +13,10 @@ import { useBackPress } from '@/hooks/use-back-press';
 import { IsTabScreenContext, useBottomInset } from '@/hooks/use-bottom-inset';
 import { useCatalog } from '@/hooks/use-catalog';
 import { commonStrings } from '@/i18n/common';
-import { joinDetails } from '@/lib/format/format-quantities';
 import type { MapFeature } from '@/lib/map/map-features';
 import { radii, spacing } from '@/theme/metrics';
 
-import { getRoomName, summarizeFeature } from './feature-appearance';
+import { describeFeatureLocation, summarizeFeature } from './feature-appearance';
 import { FeatureSymbol } from './feature-symbol';
 import { PinActions } from './pin-actions';
 
@@ -37,7 +35,7 @@ type Props = {
 /** Not modal: the plan stays usable above it, and the floating bars stay over it. */
 export function PinSheet({ feature, maxHeight, onNextStop, onHeightChange, onClose }: Props) {
   const { title, eyebrow, image } = summarizeFeature(feature, useMuseumDate());
-  const location = describeFloorAndWing(feature.pin, useCatalog().museum);
+  const location = describeFeatureLocation(feature, useCatalog().museum);
   const paddingBottom = useBottomInset() + spacing.sm;
   // A pushed map was opened for its pin, so there the back button leaves the screen.
   const isTabScreen = use(IsTabScreenContext);
@@ -72,7 +70,7 @@ export function PinSheet({ feature, maxHeight, onNextStop, onHeightChange, onClo
                 </Text>
               </View>
               <Text variant="small" tone="secondaryText">
-                {joinDetails(getRoomName(feature), location)}
+                {location}
               </Text>
             </View>
             <IconButton

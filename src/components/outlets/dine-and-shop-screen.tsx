@@ -1,6 +1,6 @@
 import { SyncStatus } from '@/components/catalog/sync-status';
+import { UnpublishedState } from '@/components/listings/unpublished-state';
 import { ScrollScreen } from '@/components/navigation/screen';
-import { EmptyState } from '@/components/ui/empty-state';
 import { useCatalog } from '@/hooks/use-catalog';
 import { outletStrings } from '@/i18n/listings';
 
@@ -18,7 +18,9 @@ export function DineAndShopScreen({ firstOutletId }: { firstOutletId?: string })
       {orderedOutlets.map((outlet) => (
         <OutletCard key={outlet.id} outlet={outlet} />
       ))}
-      {outlets.length === 0 && <EmptyState icon="restaurant-outline" {...outletStrings.empty} />}
+      {outlets.length === 0 && (
+        <UnpublishedState icon="restaurant-outline" {...outletStrings.empty} />
+      )}
       <SyncStatus />
     </ScrollScreen>
   );

@@ -6,6 +6,7 @@ import * as z from 'zod';
 
 import { ScrollScreen } from '@/components/navigation/screen';
 import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useRedeemCode } from '@/hooks/use-redeem-code';
@@ -43,7 +44,7 @@ export function CodeEntryScreen() {
 
   return (
     <ScrollScreen title={codeEntryStrings.title}>
-      <Text tone="secondaryText">{codeEntryStrings.instruction}</Text>
+      <Notice icon="qr-code-outline" message={codeEntryStrings.instruction} />
       <TextField
         label={codeEntryStrings.label}
         value={field.value}

@@ -7,12 +7,7 @@ import { keypadStrings } from '@/i18n/tours';
 export function ManualEntryButtons() {
   return (
     <>
-      <Button
-        label={scannerStrings.enterCode}
-        icon="create-outline"
-        variant="surface"
-        onPress={() => router.push('/enter-code')}
-      />
+      <EnterCodeButton />
       <Button
         label={keypadStrings.open}
         icon="keypad"
@@ -20,5 +15,16 @@ export function ManualEntryButtons() {
         onPress={() => router.push('/keypad')}
       />
     </>
+  );
+}
+
+export function EnterCodeButton() {
+  return (
+    <Button
+      label={scannerStrings.enterCode}
+      icon="create-outline"
+      variant="surface"
+      onPress={() => router.push('/enter-code')}
+    />
   );
 }

@@ -31,7 +31,7 @@ export function useScanHandler(): { handleScan(payload: string): void; isCheckin
       redeemCode(code);
     } else {
       haptics.notify('warning');
-      showToast({ icon: 'close', ...scannerStrings.foreignCode });
+      showToast({ icon: 'alert', ...scannerStrings.foreignCode });
     }
   }
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useServices } from '@/hooks/use-services';
+import { unlockStrings } from '@/i18n/artworks';
 import { scannerStrings } from '@/i18n/scanner';
 import { brandColors, colorsByScheme } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
@@ -40,6 +42,12 @@ export function Viewfinder({ isActive, onError }: Props) {
         )}
         <View style={styles.dimmed}>
           <ScreenHeader title={scannerStrings.title}>
+            <IconButton
+              icon="sparkles-outline"
+              variant="glass"
+              label={unlockStrings.title}
+              onPress={() => router.push('/unlocked-works')}
+            />
             <IconButton
               role="switch"
               aria-checked={isTorchEnabled}

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { ArtworkGrid } from '@/components/artworks/artwork-grid';
 import { ArtworkIndexFallback } from '@/components/artworks/artwork-index-fallback';
 import { SyncStatus } from '@/components/catalog/sync-status';
+import { UnpublishedState } from '@/components/listings/unpublished-state';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { EmptyState } from '@/components/ui/empty-state';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
 import { useMuseumDate } from '@/hooks/use-app-status';
@@ -66,7 +66,10 @@ export function CollectionBrowser({ initialExhibitionId, children }: Props) {
     </View>
   );
   const emptyState = artworks ? (
-    <EmptyState icon="images-outline" {...(selectedId ? strings.emptyFilter : strings.empty)} />
+    <UnpublishedState
+      icon="images-outline"
+      {...(selectedId ? strings.emptyFilter : strings.empty)}
+    />
   ) : (
     <ArtworkIndexFallback shape="grid" />
   );

@@ -10,6 +10,8 @@ const FLOOR_WIDTH_DEGREES = 0.1;
 const POINTS_PER_DEGREE_AT_ZOOM_0 = 512 / 360;
 /** How far past an edge the centre may move, as a fraction of the floor's size. */
 const PAN_MARGIN = 0.25;
+/** The space around the whole floor, as a fraction of its size. */
+const OVERVIEW_MARGIN = 0.025;
 /** The space around a group of pins, as a fraction of the floor's size. */
 const PIN_GROUP_MARGIN = 0.1;
 // Zoom levels, relative to the one at which the floor is as wide as the viewport.
@@ -54,7 +56,7 @@ export function fitCamera(points: FloorPoint[], floor: FloorSize, viewport: View
   const [west, south, east, north] =
     points.length > 0
       ? getBounds(points, PIN_GROUP_MARGIN, floor)
-      : getBounds(FLOOR_EXTENT, 0, floor);
+      : getBounds(FLOOR_EXTENT, OVERVIEW_MARGIN, floor);
   const zoom = Math.min(
     getZoomToFit(east - west, viewport.width),
     getZoomToFit(north - south, getVisibleHeight(viewport)),

@@ -4,7 +4,13 @@ import type { ArtworkIndex } from '@/lib/catalog/catalog-index';
 import { downloadFiles } from '@/lib/downloads/download-files';
 import type { CoreCatalog } from '@/types/catalog';
 
-import { getFloorFile, getImageFile, listDistinctFiles, type MediaFile } from './media-file';
+import {
+  getFloorFile,
+  getImageFile,
+  getSilhouetteImage,
+  listDistinctFiles,
+  type MediaFile,
+} from './media-file';
 import type { MediaLibrary } from './media-library';
 
 // Few at a time, so that a stop which is streaming keeps most of the bandwidth.
@@ -16,10 +22,7 @@ export function listCatalogImageFiles(
   artworkIndex: ArtworkIndex | null,
 ): MediaFile[] {
   const exclusiveArtworks = artworkIndex?.artworks.filter((artwork) => artwork.exclusive) ?? [];
-  const silhouettes = exclusiveArtworks.map((artwork) => ({
-    imageUrl: artwork.silhouetteUrl,
-    imageDetails: artwork.silhouetteDetails,
-  }));
+  const silhouettes = exclusiveArtworks.map(getSilhouetteImage);
   const listings = [
     catalog.museum,
     ...catalog.tours,

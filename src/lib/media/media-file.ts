@@ -1,4 +1,4 @@
-import type { ImageFields, MapFloor, Stop, TourContent } from '@/types/catalog';
+import type { Artwork, ImageFields, MapFloor, Stop, TourContent } from '@/types/catalog';
 
 /** A content-addressed file on the server. `url` is relative to the API. */
 export type MediaFile = { url: string; byteCount: number };
@@ -25,6 +25,10 @@ export function getRecordingFile(stop: Stop): MediaFile {
 
 export function getHistoricImage(stop: Stop): ImageFields {
   return { imageUrl: stop.historicImageUrl, imageDetails: stop.historicImageDetails };
+}
+
+export function getSilhouetteImage(artwork: Artwork): ImageFields {
+  return { imageUrl: artwork.silhouetteUrl, imageDetails: artwork.silhouetteDetails };
 }
 
 /** Lists every file that a tour needs offline, each once, in listening order. */

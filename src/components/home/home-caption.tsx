@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -17,21 +18,35 @@ const STATE_TONES = {
   unlisted: 'secondaryText',
 } as const;
 
-export function OpeningHours() {
+/** The greeting, today's hours and the museum's notice, on the hero picture. */
+export function HomeCaption() {
   const now = useMuseumClock();
-  const status = getOpeningStatus(useCatalog().museum, now);
+  const { museum } = useCatalog();
+  const status = getOpeningStatus(museum, now);
   return (
     <>
       <Text role="heading" variant="heading">
         {getGreeting(now.time)}
       </Text>
-      <View style={styles.row}>
-        <Icon name="ellipse" size={9} tone={STATE_TONES[status.state]} />
-        <Text variant="small" style={styles.text}>
-          {joinDetails(status.note, describeStatus(status))}
-        </Text>
-      </View>
+      <StatusLine
+        icon={<Icon name="ellipse" size={9} tone={STATE_TONES[status.state]} />}
+        text={joinDetails(status.note, describeStatus(status))}
+      />
+      {museum.notice && (
+        <StatusLine icon={<Icon name="megaphone" size={14} tone="accent" />} text={museum.notice} />
+      )}
     </>
+  );
+}
+
+function StatusLine({ icon, text }: { icon: ReactNode; text: string }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.icon}>{icon}</View>
+      <Text variant="small" style={styles.text}>
+        {text}
+      </Text>
+    </View>
   );
 }
 
@@ -60,5 +75,6 @@ function describeStatus(status: OpeningStatus): string {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  icon: { width: spacing.lg, alignItems: 'center' },
   text: { flex: 1 },
 });
