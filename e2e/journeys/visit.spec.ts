@@ -54,7 +54,7 @@ test('a visitor finds the toilets on another floor from a pin', async ({ phone }
   await phone.page.getByTestId('pin-toilets-1b').click();
   await phone.press('Open');
 
-  await phone.press(/^Floor 2, Wing B, Toilets/);
+  await phone.press(/^Floor 2, Wing B, 1 floor up/);
 
   await expect(phone.page.getByTestId('pin-toilets-2b')).toBeInViewport();
 });

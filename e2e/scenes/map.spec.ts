@@ -49,8 +49,9 @@ async function openLocation(phone: Phone, pinId: string) {
 }
 
 defineScene('location-toilets', (phone) => openLocation(phone, 'pin-toilets-3b'));
+defineScene('location-lift', (phone) => openLocation(phone, 'pin-lift-1a'));
 defineScene('location-venue', (phone) => openLocation(phone, 'pin-studio'));
-defineScene('location-room', (phone) => openLocation(phone, 'pin-109'));
+defineScene('location-room', (phone) => openLocation(phone, 'pin-101'));
 
 defineScene('map-stop-playing', async (phone) => {
   await phone.openApp('/tour/building-history');

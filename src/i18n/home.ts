@@ -19,10 +19,7 @@ export const homeStrings = {
     scan: 'QR codes',
     whatsOn: (eventCount: number) => (eventCount > 0 ? `${eventCount} today` : 'Plan a visit'),
   },
-  empty: {
-    title: 'More is on its way',
-    message: 'Exhibitions, events and tours appear here soon.',
-  },
+  unpublished: 'Exhibitions, events and tours appear here as soon as they’re announced.',
   featuredHeading: 'Featured exhibitions',
   eventsHeading: 'Today’s events',
   toursHeading: 'Start a tour',

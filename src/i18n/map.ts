@@ -1,3 +1,5 @@
+import { formatCount } from '@/lib/format/format-quantities';
+
 export const mapStrings = {
   floorsLabel: 'Floor',
   floorWithStops: (floor: string) => `${floor}, has stops on this tour`,
@@ -39,6 +41,10 @@ export const locationStrings = {
   eventsHeading: 'Events here',
   stopsHeading: 'Tour stops here',
   artworksHeading: 'Artworks here',
-  alternativesHeadings: { toilet: 'Other toilets', lift: 'Lifts elsewhere' },
+  alternativesHeadings: { toilet: 'Other toilets', lift: 'Where the lifts go' },
+  floorOffset: (offset: number) =>
+    offset === 0
+      ? 'Same floor'
+      : `${formatCount(Math.abs(offset), 'floor')} ${offset > 0 ? 'up' : 'down'}`,
   neighborsHeading: 'Also on this floor',
 };

@@ -3,6 +3,7 @@ export const scannerStrings = {
   instruction: 'Point at the code beside an artwork',
   worksOffline: 'Works without a connection',
   checking: 'Checking this code…',
+  checkingDetail: 'A new code can take a moment',
   torch: 'Torch',
   enterCode: 'Enter code manually',
   openSettings: 'Open settings',

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { MapPin } from '@/types/catalog';
 
 import { buildCatalog } from '../fixtures/catalog';
-import { buildArtwork, buildPin } from '../fixtures/records';
+import { buildArtwork, buildFloor, buildPin } from '../fixtures/records';
 import { LOCKED_TITLE } from '../support/collection';
 import { press, renderApp } from '../support/render-app';
 import { renderWithCatalog } from '../support/render-with-catalog';
@@ -66,6 +66,19 @@ test('lists other toilets nearest floor first, in the same wing where there is a
     'Floor 3, Wing A',
     'Floor 1, Wing B',
   ]);
+});
+
+test('a lift says what each other floor holds', async () => {
+  const lifts = [1, 3].map((level) =>
+    buildPin({ id: `lift-${level}`, level, category: 'facility', facilityType: 'lift' }),
+  );
+
+  await renderWithCatalog('/location/lift-3', {
+    mapPins: [...mapPins, ...lifts],
+    mapFloors: [{ ...buildFloor(1), name: 'Entrance' }, buildFloor(3)],
+  });
+
+  expect(screen.getByText('2 floors down · Entrance')).toBeVisible();
 });
 
 test('an unknown pin says that it is not available', async () => {

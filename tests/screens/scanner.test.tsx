@@ -248,6 +248,19 @@ describe('manual entry', () => {
     expect(screen.getByRole('heading', { name: LOCKED_TITLE })).toBeOnTheScreen();
   });
 
+  test.each([
+    ['the scanner', '/scan', '/scan'],
+    ['a locked work', '/artwork/cat', '/'],
+  ])('from %s leaves no extra screen beneath the artwork', async (_name, url, expectedPathname) => {
+    const { getPathname } = await renderApp(url);
+    await press('Enter code manually');
+    await submitCode(EXCLUSIVE_CODE);
+
+    await press('Back');
+
+    expect(getPathname()).toBe(expectedPathname);
+  });
+
   test.each(['', 'ABC23', 'ABCDEFGH23456'])('refuses the length of "%s"', async (text) => {
     await renderApp('/enter-code');
 

@@ -5,21 +5,23 @@ import { CoverCarousel } from '@/components/catalog/cover-carousel';
 import { SyncStatus } from '@/components/catalog/sync-status';
 import { EventRow } from '@/components/listings/event-row';
 import { ExhibitionCard } from '@/components/listings/exhibition-card';
-import { UnpublishedState } from '@/components/listings/unpublished-state';
 import { HeroScreen } from '@/components/navigation/hero-screen';
 import { OutletRow } from '@/components/outlets/outlet-row';
 import { ContinueCard } from '@/components/tours/continue-card';
 import { TourCard } from '@/components/tours/tour-card';
 import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
 import { SectionHeader } from '@/components/ui/section-header';
 import { useMuseumDate } from '@/hooks/use-app-status';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useScheduledEvents } from '@/hooks/use-listings';
+import { useSyncAction } from '@/hooks/use-sync-action';
 import { useToursOnShow } from '@/hooks/use-tours';
 import { commonStrings } from '@/i18n/common';
 import { homeStrings } from '@/i18n/home';
-import { outletStrings } from '@/i18n/listings';
+import { listingStrings, outletStrings } from '@/i18n/listings';
 import { getEventDates, listFeaturedExhibitions } from '@/lib/listings/listings';
 
 import { HomeCaption } from './home-caption';
@@ -63,7 +65,7 @@ export function HomeScreen() {
         floorCount={mapFloors.length}
         todayEventCount={todayEvents.length}
       />
-      {!hasSections && <UnpublishedState icon="sparkles-outline" {...homeStrings.empty} />}
+      {!hasSections && <UnpublishedNotice />}
       {featuredExhibitions.length > 0 && (
         <Section title={homeStrings.featuredHeading} href="/whats-on">
           <CoverCarousel>
@@ -104,6 +106,14 @@ export function HomeScreen() {
       )}
       <SyncStatus />
     </HeroScreen>
+  );
+}
+
+function UnpublishedNotice() {
+  return (
+    <Notice icon="sparkles-outline" message={homeStrings.unpublished}>
+      <Button variant="outline" {...useSyncAction(listingStrings.checkAgain)} />
+    </Notice>
   );
 }
 

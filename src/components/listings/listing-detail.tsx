@@ -40,6 +40,7 @@ export function ListingDetail(props: Props) {
   return (
     <HeroScreen
       image={listing}
+      title={listing.title}
       caption={
         <>
           <Text variant="eyebrow" tone="accent">

@@ -48,7 +48,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   tab: {
     flexGrow: 1,
-    minWidth: '28%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

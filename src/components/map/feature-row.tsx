@@ -7,6 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { useMuseumDate } from '@/hooks/use-app-status';
 import { useCatalog } from '@/hooks/use-catalog';
 import { commonStrings } from '@/i18n/common';
+import { locationStrings } from '@/i18n/map';
 import { joinDetails } from '@/lib/format/format-quantities';
 import { isFacility, type MapFeature } from '@/lib/map/map-features';
 import { spacing } from '@/theme/metrics';
@@ -25,16 +26,18 @@ export function FeatureRow({ feature, onPress }: Props) {
   const { wing } = feature.pin;
   const details = isFacility(feature)
     ? describeWing(wing, museum)
-    : joinDetails(eyebrow, getRoomName(feature), commonStrings.wing(wing));
+    : joinDetails(eyebrow, getRoomName(feature) ?? commonStrings.wing(wing));
   return <SymbolRow feature={feature} title={title} details={details} onPress={onPress} />;
 }
 
-/** For a list of one kind of facility. It leads with the floor. */
-export function FacilityRow({ feature, onPress }: Props) {
+/** For a list of one kind of facility. It says how far its floor is from `fromLevel`. */
+export function FacilityRow({ feature, fromLevel, onPress }: Props & { fromLevel: number }) {
   const { name, level, wing } = feature.pin;
   const floor = useCatalog().mapFloors.find((candidate) => candidate.level === level);
   const title = commonStrings.floorAndWing(level, wing);
-  const details = joinDetails(name, floor?.name);
+  // A lift is chosen for what its floor holds.
+  const description = feature.kind === 'lift' ? floor?.name : name;
+  const details = joinDetails(locationStrings.floorOffset(level - fromLevel), description);
   return <SymbolRow feature={feature} title={title} details={details} onPress={onPress} />;
 }
 

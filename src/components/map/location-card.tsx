@@ -19,6 +19,7 @@ import { showOnMap } from './show-on-map';
 import { useFloorImage } from './use-floor-image';
 
 const EXCERPT_HEIGHT = 208;
+const PIN_TIP_TOP = 120;
 const FLOOR_IMAGE_WIDTH = 640;
 
 type Props = { feature: MapFeature; floor: MapFloor };
@@ -61,12 +62,15 @@ function PlanExcerpt({ feature, floor }: Props) {
   const { x, y } = feature.pin;
   return (
     <View aria-hidden style={styles.excerpt}>
-      <View style={styles.pinAnchor}>
-        <Image
-          accessibilityLabel=""
-          source={image.uri}
-          style={[styles.plan, { width, height, left: -x * width, top: -y * height }]}
-        />
+      <Image
+        accessibilityLabel=""
+        source={image.uri}
+        style={[
+          styles.plan,
+          { width, height, marginLeft: -x * width, top: PIN_TIP_TOP - y * height },
+        ]}
+      />
+      <View style={styles.marker}>
         <PinMarker feature={feature} isSelected />
       </View>
     </View>
@@ -76,17 +80,8 @@ function PlanExcerpt({ feature, floor }: Props) {
 const useStyles = createStylesHook((colors) => ({
   card: { borderRadius: radii.xl },
   excerpt: { height: EXCERPT_HEIGHT, overflow: 'hidden', backgroundColor: colors.selected },
-  // A point without size. The marker overflows it upwards, so that its tip lies on the point.
-  pinAnchor: {
-    position: 'absolute',
-    left: '50%',
-    top: '58%',
-    width: 0,
-    height: 0,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  plan: { position: 'absolute' },
+  plan: { position: 'absolute', left: '50%' },
+  marker: { height: PIN_TIP_TOP, alignItems: 'center', justifyContent: 'flex-end' },
   caption: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import type { ComponentProps, ComponentType } from 'react';
+import type { ReactNode } from 'react';
 
 import { SyncStatus } from '@/components/catalog/sync-status';
 import { NotFoundScreen } from '@/components/navigation/not-found-screen';
@@ -9,7 +9,6 @@ import { useCatalog } from '@/hooks/use-catalog';
 import { useMapContent } from '@/hooks/use-map-content';
 import { locationStrings } from '@/i18n/map';
 import { listAlternativeFacilities, listFloorNeighbors } from '@/lib/map/locations';
-import type { MapFeature } from '@/lib/map/map-features';
 
 import { FacilityRow, FeatureRow } from './feature-row';
 import { LocationCard } from './location-card';
@@ -29,38 +28,33 @@ export function LocationScreen({ pinId }: { pinId: string }) {
       <LocationCard feature={feature} floor={floor} />
       <RoomContents pin={feature.pin} />
       {(feature.kind === 'toilet' || feature.kind === 'lift') && (
-        <FeatureSection
-          title={locationStrings.alternativesHeadings[feature.kind]}
-          features={listAlternativeFacilities(feature, features)}
-          Row={FacilityRow}
-        />
+        <RowSection title={locationStrings.alternativesHeadings[feature.kind]}>
+          {listAlternativeFacilities(feature, features).map((other) => (
+            <FacilityRow
+              key={other.id}
+              feature={other}
+              fromLevel={floor.level}
+              onPress={() => showOnMap(other.pin.id)}
+            />
+          ))}
+        </RowSection>
       )}
-      <FeatureSection
-        title={locationStrings.neighborsHeading}
-        features={listFloorNeighbors(feature, features)}
-        Row={FeatureRow}
-      />
+      <RowSection title={locationStrings.neighborsHeading}>
+        {listFloorNeighbors(feature, features).map((other) => (
+          <FeatureRow key={other.id} feature={other} onPress={() => showOnMap(other.pin.id)} />
+        ))}
+      </RowSection>
       <SyncStatus />
     </ScrollScreen>
   );
 }
 
-type SectionProps = {
-  title: string;
-  features: MapFeature[];
-  Row: ComponentType<ComponentProps<typeof FeatureRow>>;
-};
-
-function FeatureSection({ title, features, Row }: SectionProps) {
-  if (features.length === 0) return null;
+function RowSection({ title, children }: { title: string; children: ReactNode[] }) {
+  if (children.length === 0) return null;
   return (
     <>
       <SectionHeader title={title} />
-      <ListGroup>
-        {features.map((feature) => (
-          <Row key={feature.id} feature={feature} onPress={() => showOnMap(feature.pin.id)} />
-        ))}
-      </ListGroup>
+      <ListGroup>{children}</ListGroup>
     </>
   );
 }

@@ -84,5 +84,5 @@ function OpenLink({ href }: { href: Href }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '37%' },
+  button: { flexGrow: 1 },
 });

@@ -34,7 +34,8 @@ export function CodeEntryScreen() {
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
   const { mutate: redeemCode, isPending } = useRedeemCode({
-    onFound: (artworkId) => router.replace(`/artwork/${artworkId}`),
+    // Returns to a locked work's screen if it is beneath this one, and otherwise replaces this one.
+    onFound: (artworkId) => router.dismissTo(`/artwork/${artworkId}`),
     onFailure(failure) {
       const { title, detail } = scannerStrings.failures[failure];
       form.setError('code', { message: `${title}. ${detail}` });

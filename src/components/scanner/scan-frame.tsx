@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { commonStrings } from '@/i18n/common';
-import { brandColors } from '@/theme/colors';
+import { brandColors, colorsByScheme } from '@/theme/colors';
 import { radii, spacing } from '@/theme/metrics';
 
 const MIN_SIDE = 120;
@@ -41,6 +41,7 @@ export function ScanFrame({ isBusy }: { isBusy: boolean }) {
           size="large"
           color={brandColors.gold}
           aria-label={commonStrings.loading}
+          style={styles.spinner}
         />
       )}
     </View>
@@ -67,5 +68,10 @@ const styles = StyleSheet.create({
     minHeight: MIN_SIDE + 2 * MARGIN,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  spinner: {
+    padding: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colorsByScheme.dark.glass,
   },
 });

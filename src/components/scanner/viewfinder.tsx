@@ -68,7 +68,7 @@ export function Viewfinder({ isActive, onError }: Props) {
                 {isChecking ? scannerStrings.checking : scannerStrings.instruction}
               </Text>
               <Text variant="small" isCentered>
-                {scannerStrings.worksOffline}
+                {isChecking ? scannerStrings.checkingDetail : scannerStrings.worksOffline}
               </Text>
             </View>
             <ManualEntryButtons />
