@@ -179,6 +179,14 @@ describe('Kids tour', () => {
     expect(screen.getByText('Look behind the big boat.')).toBeVisible();
   });
 
+  test('a wrong answer is ruled out', async () => {
+    await playStop('Count the boats', 'detectives');
+
+    await press('Five');
+
+    expect(screen.getByRole('button', { name: 'Five' })).toBeDisabled();
+  });
+
   test('the right answer earns a stamp, also after a wrong one', async () => {
     await playStop('Count the boats', 'detectives');
     await press('Five');

@@ -15,20 +15,20 @@ import type { QuizQuestion } from '@/types/catalog';
 
 type Props = { question: QuizQuestion; isAnswered: boolean };
 
-/** A wrong answer shows a hint and costs nothing. */
+/** A wrong answer shows a hint, is ruled out, and costs nothing. */
 export function QuestionCard({ question, isAnswered }: Props) {
   const styles = useStyles();
   const { playback, device } = useServices();
-  const [hasTried, setHasTried] = useState(false);
+  const [wrongIndexes, setWrongIndexes] = useState<number[]>([]);
   const feedback = isAnswered
     ? { title: kidsStrings.correct, text: question.explanation }
-    : hasTried && { title: kidsStrings.hintPrefix, text: question.hint };
+    : wrongIndexes.length > 0 && { title: kidsStrings.hintPrefix, text: question.hint };
   useAnnouncement(feedback ? `${feedback.title} ${feedback.text}` : null);
 
   function chooseOption(optionIndex: number): void {
     if (isAnswered) return;
     if (playback.answerQuestion(optionIndex)) device.haptics.notify('success');
-    else setHasTried(true);
+    else setWrongIndexes([...wrongIndexes, optionIndex]);
   }
 
   return (
@@ -47,7 +47,7 @@ export function QuestionCard({ question, isAnswered }: Props) {
             <Touchable
               key={optionIndex}
               aria-label={option}
-              disabled={isAnswered && !isCorrect}
+              disabled={isAnswered ? !isCorrect : wrongIndexes.includes(optionIndex)}
               onPress={() => chooseOption(optionIndex)}
               style={styles.option}
             >
