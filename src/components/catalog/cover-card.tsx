@@ -9,7 +9,7 @@ import { radii, sizes, spacing } from '@/theme/metrics';
 import { ColorSchemeContext } from '@/theme/use-theme';
 import type { ImageFields } from '@/types/catalog';
 
-import { CatalogImage } from './catalog-image';
+import { CoverImage } from './cover-image';
 import { PictureCaption } from './picture-caption';
 
 type Props = {
@@ -32,7 +32,7 @@ export function CoverCard({ image, badge, title, details, onPress, accessory, st
           onPress={onPress}
           style={styles.card}
         >
-          <CatalogImage image={image} size="full" isDecorative style={StyleSheet.absoluteFill} />
+          <CoverImage image={image} />
           <View style={styles.badge}>
             <Badge label={badge} />
           </View>

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
@@ -11,6 +12,7 @@ type Props = { title: string; message: string; onRetry(): void };
 export function FailureScreen({ title, message, onRetry }: Props) {
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      <StatusBar style="light" />
       <EmptyState
         icon="warning-outline"
         title={title}

@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CatalogImage } from '@/components/catalog/catalog-image';
+import { CoverImage } from '@/components/catalog/cover-image';
 import { PictureCaption } from '@/components/catalog/picture-caption';
 import { useCatalogRefreshControl } from '@/components/catalog/use-catalog-refresh-control';
 import { IconButton } from '@/components/ui/icon-button';
@@ -88,23 +88,7 @@ export function HeroScreen({ image, caption, title, leading, actions, children }
         refreshControl={useCatalogRefreshControl(top)}
       >
         <View style={[styles.hero, { paddingTop: top + captionOffset }]}>
-          {image.imageUrl ? (
-            <ColorSchemeContext value="dark">
-              <CatalogImage
-                image={image}
-                size="full"
-                isDecorative
-                style={StyleSheet.absoluteFill}
-              />
-            </ColorSchemeContext>
-          ) : (
-            <LinearGradient
-              colors={brandColors.heroGradient}
-              start={{ x: 1, y: 0 }}
-              end={{ x: 0, y: 1 }}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+          <CoverImage image={image} />
           <StatusBarScrim height={top + spacing.xxl} />
           <PictureCaption style={styles.caption}>{caption}</PictureCaption>
         </View>

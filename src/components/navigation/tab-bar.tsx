@@ -7,7 +7,7 @@ import { GlassSurface } from '@/components/ui/glass-surface';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { useFloatingBarOffset } from '@/hooks/use-bottom-inset';
+import { useBottomInset, useFloatingBarOffset } from '@/hooks/use-bottom-inset';
 import { commonStrings } from '@/i18n/common';
 import { brandColors } from '@/theme/colors';
 import { motion, radii, sizes, spacing } from '@/theme/metrics';
@@ -28,11 +28,11 @@ export const TABS = [
 
 export function TabBar(props: BottomTabBarProps) {
   const { colors } = useTheme();
-  const height = useFloatingBarOffset() + sizes.tabBar + spacing.xl;
+  const height = useBottomInset() + spacing.md;
   const isOverCamera = props.state.routes[props.state.index]?.name === 'scan';
   return (
     <>
-      {/* Fades out content, which would otherwise show in strips around the capsule. */}
+      {/* Fades out content, which would otherwise show in strips around the floating bars. */}
       {!isOverCamera && (
         <LinearGradient
           colors={[colors.clearBackground, colors.background]}

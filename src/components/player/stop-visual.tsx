@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ThenAndNow } from '@/components/building-history/then-and-now';
 import { CatalogImage } from '@/components/catalog/catalog-image';
+import { CoverImage } from '@/components/catalog/cover-image';
+import { GoldIcon } from '@/components/ui/gold-icon';
 import { usePlaybackStatus } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import type { ImageSize } from '@/lib/media/media-file';
@@ -36,7 +38,15 @@ export function StopVisual({ stop, frameAspectRatio = 4 / 3 }: Props) {
 
   // The frame keeps one height, so that the controls stay in position from stop to stop.
   const details = stop.imageDetails;
-  const aspectRatio = details ? details.width / details.height : frameAspectRatio;
+  if (!details) {
+    return (
+      <View style={[styles.frame, styles.picture, { aspectRatio: frameAspectRatio }]}>
+        <CoverImage image={stop} />
+        <GoldIcon name="headset" size={96} />
+      </View>
+    );
+  }
+  const aspectRatio = details.width / details.height;
   const width = `${Math.min(1, aspectRatio / frameAspectRatio) * 100}%` as const;
   return (
     <View style={[styles.frame, { aspectRatio: frameAspectRatio }]}>

@@ -17,7 +17,8 @@ import { useServices } from '@/hooks/use-services';
 import { useTourDownload } from '@/hooks/use-tour-download';
 import { useResumeStop, useTourProgress } from '@/hooks/use-tours';
 import { tourStrings } from '@/i18n/tours';
-import { joinDetails } from '@/lib/format/format-quantities';
+import { formatMegabytes, joinDetails } from '@/lib/format/format-quantities';
+import { listTourFiles, sumByteCounts } from '@/lib/media/media-file';
 import { spacing } from '@/theme/metrics';
 import type { TourContent } from '@/types/catalog';
 
@@ -63,7 +64,10 @@ export function TourDetailScreen({ content }: { content: TourContent }) {
         <Fact icon="time-outline" text={tourStrings.duration(tour.durationMin)} />
         <Fact icon="list-outline" text={tourStrings.stopCount(stops.length)} />
         <Fact icon="person-outline" text={tourStrings.audiences[tour.audience]} />
-        <DownloadFact content={content} />
+        <Fact
+          icon="download-outline"
+          text={formatMegabytes(sumByteCounts(listTourFiles(content)))}
+        />
       </View>
       <View style={styles.actions}>
         <Button
@@ -74,6 +78,7 @@ export function TourDetailScreen({ content }: { content: TourContent }) {
         />
         <DownloadButton content={content} />
       </View>
+      <DownloadStatusText content={content} />
       <OfflineNotice tourId={tour.id} />
       <SectionHeader title={tourStrings.stopsHeading}>
         {heardCount > 0 && (
@@ -99,9 +104,15 @@ function OfflineNotice({ tourId }: { tourId: string }) {
   return <Notice icon="cloud-offline-outline" message={tourStrings.offlineNotice} />;
 }
 
-function DownloadFact({ content }: { content: TourContent }) {
-  const { sizeText, statusText } = useDownloadStatus(content);
-  return <Fact icon="download-outline" text={statusText ?? sizeText} />;
+// It lies below the buttons, which must not move under the finger when it appears.
+function DownloadStatusText({ content }: { content: TourContent }) {
+  const { statusText } = useDownloadStatus(content);
+  if (!statusText) return null;
+  return (
+    <Text variant="small" tone="secondaryText" style={styles.downloadStatus}>
+      {statusText}
+    </Text>
+  );
 }
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
@@ -119,5 +130,6 @@ const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  downloadStatus: { textAlign: 'right', marginTop: -spacing.xs },
   playButton: { flex: 1 },
 });
