@@ -16,7 +16,7 @@ from sotto.database import DatabaseDependency
 from sotto.errors import SottoError
 from sotto.media.errors import InvalidMediaError
 from sotto.media.models import MediaAsset, MediaKind
-from sotto.media.service import import_floor_image, import_image, import_recording
+from sotto.media.service import import_floor_image, import_image, import_recording, merge_asset
 from sotto.media.storage import create_staging_directory, delete_abandoned_staging_directories
 from sotto.web.forms import UploadDependency
 from sotto.web.rendering import render_page
@@ -86,7 +86,7 @@ def upload_media(
     # Converting a video takes minutes, so the transaction begins only now.
     with database.session_factory.begin() as session:
         lock_catalog(session)
-        session.merge(asset)
+        merge_asset(session, asset)
     values = {"asset": asset}
     return render_page(request, "admin/records/media_preview.html", values, HTTPStatus.CREATED)
 

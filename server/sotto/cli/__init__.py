@@ -3,6 +3,7 @@
 import typer
 
 from sotto.cli.create_staff import create_staff
+from sotto.cli.delete_unused_media import delete_unused_media
 from sotto.cli.import_artworks import import_artworks
 from sotto.cli.import_members import import_members
 from sotto.cli.migrate import migrate
@@ -15,3 +16,4 @@ cli.command()(migrate)
 cli.command()(create_staff)
 cli.command()(import_artworks)
 cli.command()(import_members)
+cli.command()(delete_unused_media)

@@ -18,12 +18,20 @@ MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 
+class MediaSettings(DatabaseSettings):
+    media_directory: Path
+
+
 def load_settings() -> Settings:
     return _read_environment(Settings)
 
 
 def load_database_url() -> str:
     return _read_environment(DatabaseSettings).database_url
+
+
+def load_media_directory() -> Path:
+    return _read_environment(MediaSettings).media_directory
 
 
 def _read_environment(settings_class: type[SettingsT]) -> SettingsT:

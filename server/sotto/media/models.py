@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import ForeignKey
@@ -29,8 +30,14 @@ class MediaAsset(Base):
     thumbnail_file_name: Mapped[str | None] = mapped_column(define_exact_string())
     thumbnail_byte_count: Mapped[int] = mapped_column(default=0)
     poster_id: Mapped[str | None] = mapped_column(ForeignKey("media_assets.id"))
+    # Set by sotto.media.cleanup when it finds no reference, and cleared by any new use.
+    unused_since: Mapped[datetime | None]
 
     poster: Mapped["MediaAsset | None"] = relationship(remote_side=id)
+
+    @property
+    def file_names(self) -> set[str]:
+        return {self.id, self.thumbnail_file_name or self.id}
 
     @property
     def url(self) -> str:

@@ -1,13 +1,14 @@
 """The media pipeline.
 
 Each function converts a source file, stores the result in `media_directory`, and returns an
-asset that belongs to no session yet. Pass it to `session.merge`, since equal content has one id.
+asset that belongs to no session yet. Pass it to `merge_asset`, since equal content has one id.
 """
 
 from pathlib import Path
 
 import av
 from PIL import Image
+from sqlalchemy.orm import Session
 
 from sotto.media import images
 from sotto.media.audio import convert_audio
@@ -16,6 +17,13 @@ from sotto.media.errors import InvalidMediaError
 from sotto.media.models import MediaAsset, MediaKind
 from sotto.media.storage import create_staging_directory, store_file
 from sotto.media.video import convert_video, extract_poster, has_video_stream
+
+
+def merge_asset(session: Session, asset: MediaAsset) -> MediaAsset:
+    """Add `asset`, or restart the retention period of the stored one with its id."""
+    stored_asset = session.merge(asset)
+    stored_asset.unused_since = None
+    return stored_asset
 
 
 def import_image(source_path: Path, media_directory: Path) -> MediaAsset:

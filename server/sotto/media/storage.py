@@ -37,12 +37,18 @@ def create_staging_directory(media_directory: Path) -> Iterator[Path]:
 
 def delete_abandoned_staging_directories(media_directory: Path) -> None:
     """Delete the unfinished files of killed workers."""
-    cutoff_timestamp = time.time() - STAGING_LIFETIME.total_seconds()
     for directory in media_directory.glob(f"{STAGING_PREFIX}*"):
         # Another worker may delete the directory first.
         with suppress(FileNotFoundError):
-            if directory.stat().st_mtime < cutoff_timestamp:
+            if not _is_recent(directory):
                 shutil.rmtree(directory)
+
+
+def delete_file_unless_recent(path: Path) -> None:
+    """A recent file may belong to an upload of the same content, whose row is not committed yet."""
+    with suppress(FileNotFoundError):
+        if not _is_recent(path):
+            path.unlink()
 
 
 def store_file(media_directory: Path, content: bytes, extension: str) -> str:
@@ -56,3 +62,7 @@ def store_file(media_directory: Path, content: bytes, extension: str) -> str:
             os.fsync(staged_file.fileno())
         staged_path.replace(media_directory / file_name)
     return file_name
+
+
+def _is_recent(path: Path) -> bool:
+    return time.time() - path.stat().st_mtime < STAGING_LIFETIME.total_seconds()

@@ -22,7 +22,7 @@ from sotto.catalog.codes import generate_artwork_code
 from sotto.catalog.enums import PinCategory
 from sotto.catalog.models import LONG_TEXT_LENGTH, Artwork, Exhibition, Stop
 from sotto.comments.models import Comment, CommentStatus
-from sotto.media.service import create_silhouette
+from sotto.media.service import create_silhouette, merge_asset
 from sotto.wording import format_count, join_phrases
 
 REPRINT_WARNING = (
@@ -100,7 +100,7 @@ class ArtworkResource(PinnedResource[Artwork]):
         if record.exclusive and record.image:
             media_directory = context.request.app.state.settings.media_directory
             silhouette = create_silhouette(record.image, media_directory)
-            record.silhouette = context.session.merge(silhouette)
+            record.silhouette = merge_asset(context.session, silhouette)
         # Anyone may have read the previous code from the public catalogue.
         if previous_code is None or (record.exclusive and not was_exclusive):
             record.qr_code = generate_artwork_code(record.exclusive)

@@ -47,6 +47,11 @@ class MediaField(RelatedRowField):
         if self.data and self.data.kind not in self.rule.media_kinds:
             raise ValidationError(f"This field needs a {self.rule.format_names} file.")
 
+    def populate_obj(self, obj: object, name: str) -> None:
+        super().populate_obj(obj, name)
+        if self.data:
+            self.data.unused_since = None
+
 
 def define_alt_text_field(label: str = "Picture description") -> Field:
     return define_text_field(
