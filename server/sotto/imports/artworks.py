@@ -21,6 +21,7 @@ ARTWORK_FIELDS = (
         ),
         SHORT_TEXT_LENGTH,
         is_required=True,
+        is_identifier=True,
     ),
     ImportField(
         "title",
@@ -78,6 +79,7 @@ class ArtworkImporter(Importer):
 
     def build_record(self, values: Record, stored: Record | None, options: ImportOptions) -> Record:
         if stored is None:
+            self.require_column("title", options)
             if "title" not in values:
                 raise RowError("A new artwork needs a title. Write “Untitled” if it has none.")
             empty_values = {field.name: "" for field in self.fields}

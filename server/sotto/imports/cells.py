@@ -21,6 +21,8 @@ INVISIBLE_CHARACTER = re.compile("[\0-\x08\x0e-\x1b\x7f-\x9f\xad\u200b\ufeff]")
 SPREADSHEET_ERRORS = {"#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
 # Exporters write ="0012" so that Excel keeps the zeros.
 TEXT_FORMULA = re.compile(r'^="([^"]*)"$')
+# A spreadsheet saves a long number in this form, without its last digits.
+SCIENTIFIC_NOTATION = re.compile(r"\d([.,]\d+)?e\+\d+", re.IGNORECASE)
 DATABASE_NULL = "NULL"
 
 
@@ -30,6 +32,11 @@ def read_cell(cell: str, field: ImportField) -> str:
         text = " ".join(text.split())
     if text in SPREADSHEET_ERRORS:
         raise RowError(f"{field.label} holds the spreadsheet error {text}.")
+    if field.is_identifier and SCIENTIFIC_NOTATION.fullmatch(text):
+        raise RowError(
+            f"{field.label} is “{text}”, so a spreadsheet has shortened it. "
+            "Format the column as text, and enter the whole number."
+        )
     if len(text) > field.max_length:
         raise RowError(
             f"{field.label} has {len(text):,} characters, and the limit is {field.max_length:,}."

@@ -19,6 +19,7 @@ class ImportField:
     max_length: int
     is_required: bool = False
     is_multiline: bool = False
+    is_identifier: bool = False
 
 
 def normalize_header(header: str) -> str:

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
 from sotto.imports.dates import DateOrder
+from sotto.imports.errors import RowError
 from sotto.imports.fields import ColumnMapping, ImportField
 from sotto.orm import Base
 
@@ -38,6 +39,12 @@ class Importer(ABC):
 
     def get_label(self, attribute_name: str) -> str:
         return next(field.label for field in self.fields if field.name == attribute_name)
+
+    def require_column(self, field_name: str, options: ImportOptions) -> None:
+        """Raise RowError if `options` has no column for a field that every new record needs."""
+        if field_name not in options.mapping:
+            label = self.get_label(field_name)
+            raise RowError(f"This row is new, so it needs “{label}”. No column is chosen for that.")
 
     def parse_values(self, texts: dict[str, str], options: ImportOptions) -> Record:
         """Convert the non-empty cells of a row, or raise RowError."""

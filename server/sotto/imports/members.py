@@ -13,6 +13,8 @@ from sotto.imports.importer import Importer, ImportOptions, Record
 
 MAX_SHORT_CELL_LENGTH = 60
 TIER_PATTERN = re.compile(rf"({'|'.join(MembershipTier)})s?(?: member(?:ship)?)?\.?")
+# Spreadsheets and data tools write 4512 as 4,512 or 4512.0.
+FORMATTED_INTEGER = re.compile(r"([1-9]\d{0,2}(?:,\d{3})+|[1-9]\d*)(?:\.00?)?")
 NO_EXPIRY_WORDS = {"life", "lifetime", "never", "none"}
 
 MEMBER_FIELDS = (
@@ -40,6 +42,7 @@ MEMBER_FIELDS = (
             *("membership id", "card number", "constituent id", "number"),
         ),
         MAX_MEMBER_NO_LENGTH,
+        is_identifier=True,
     ),
     ImportField(
         "expires_on",
@@ -64,6 +67,8 @@ class MemberImporter(Importer):
         values: Record = {**texts, "email": _parse_email(texts["email"])}
         if tier := texts.get("tier"):
             values["tier"] = _parse_tier(tier)
+        if member_no := texts.get("member_no"):
+            values["member_no"] = _parse_member_number(member_no)
         if expiry := texts.get("expires_on"):
             has_expiry = expiry.casefold() not in NO_EXPIRY_WORDS
             values["expires_on"] = parse_date(expiry, options.date_order) if has_expiry else None
@@ -73,6 +78,7 @@ class MemberImporter(Importer):
         if stored is not None:
             return stored | values
         for name in ("tier", "member_no"):
+            self.require_column(name, options)
             if name not in values:
                 raise RowError(f"A new member needs a {self.get_label(name).lower()}.")
         return {"expires_on": None} | values
@@ -89,6 +95,11 @@ def _parse_email(text: str) -> str:
         return normalize_email(text)
     except InvalidEmailError as error:
         raise RowError(f"“{text}” is not an email address.") from error
+
+
+def _parse_member_number(text: str) -> str:
+    match = FORMATTED_INTEGER.fullmatch(normalize("NFKC", text))
+    return match[1].replace(",", "") if match else text
 
 
 def _parse_tier(text: str) -> MembershipTier:

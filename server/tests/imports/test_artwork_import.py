@@ -101,6 +101,7 @@ def test_a_line_break_inside_a_cell_stays_in_its_row(session):
         ("A.3,Sails, Red,Durand", "The header has 3 cells, but this row has 4."),
         ("A.3,Sails, Red,", "The header has 3 cells, but this row has 4."),
         (",Regatta,Durand", "Accession number is empty."),
+        ("2.01E+11,Regatta,Durand", "Accession number is “2.01E+11”, so a spreadsheet has"),
         ("A.3,,Durand", "A new artwork needs a title."),
         ("a.1,Regatta,Durand", "Accession number “a.1” is also in row 2, with other details."),
         (f"A.3,{'x' * 1001},", "Title has 1,001 characters, and the limit is 1,000."),

@@ -68,6 +68,35 @@ def test_any_unambiguous_spelling_of_a_date_is_read(session, text):
     assert list_expiry_dates(plan) == [date(2030, 3, 14)]
 
 
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        *[("4512.0", "4512"), ("4,512", "4512"), ("\uff14\uff15", "45")],
+        *[("0042", "0042"), ("123 456", "123 456"), ("12.000", "12.000"), ("F-1,000", "F-1,000")],
+    ],
+)
+def test_a_member_number_loses_only_the_formatting_of_a_spreadsheet(session, text, expected):
+    [row] = plan_source(session, IMPORTER, f"{HEADER}ana@example.com;Friend;{text};").added
+
+    assert row.record["member_no"] == expected
+
+
+def test_a_card_number_that_excel_has_rounded_is_rejected(session):
+    workbook = build_workbook(HEADER.split(";"), ["ana@example.com", "Friend", 6011123456789010])
+
+    [rejection] = list_rejections(plan_source(session, IMPORTER, workbook))
+
+    assert "a spreadsheet has shortened it" in rejection
+
+
+def test_a_missing_column_is_named_as_the_cause(session):
+    plan = plan_source(session, IMPORTER, "Email,Grade,Number\nana@example.com,Friend,1")
+
+    assert list_rejections(plan) == [
+        "2: This row is new, so it needs “Tier”. No column is chosen for that."
+    ]
+
+
 def test_a_workbook_date_is_read(session):
     workbook = build_workbook(
         HEADER.strip().split(";"), ["ana@example.com", "Friend", 42, date(2030, 2, 1)]
