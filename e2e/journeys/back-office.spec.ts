@@ -5,7 +5,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Catalog } from '@/types/catalog';
 
 import { API_URL } from '../support/addresses';
-import { ADMIN_URL, test } from '../support/back-office';
+import { ADMIN_URL, endStaffSession, submitStaffLogin, test } from '../support/back-office';
 
 const SAMPLE_DIRECTORY = 'dev/sample-museum';
 
@@ -20,7 +20,12 @@ async function pressButton(page: Page, name: string, expectedMessage: string): P
   await expect(page.getByText(expectedMessage)).toBeVisible();
 }
 
-async function publishStop(page: Page, title: string, recordingPath: string, x: number) {
+async function publishStop(
+  page: Page,
+  title: string,
+  recordingPath: string,
+  x: number,
+): Promise<void> {
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Stop number').fill(String(randomInt(10_000, 90_000)));
   await uploadFile(page, 'Recording', recordingPath);
@@ -95,7 +100,7 @@ test('a chosen record and an upload survive a refused form', async ({ staffPage 
   await expect(staffPage.getByAltText('Preview')).toBeVisible();
 });
 
-test('a special day that staff add reaches the server', async ({ staffPage }) => {
+test('an added special day survives a refused form', async ({ staffPage }) => {
   await staffPage.goto(`${ADMIN_URL}/museum`);
   await staffPage.getByRole('button', { name: 'Add a day' }).click();
   const addedDay = staffPage.getByRole('group', { name: 'Special day' }).last();
@@ -105,4 +110,59 @@ test('a special day that staff add reaches the server', async ({ staffPage }) =>
   await pressButton(staffPage, 'Save', 'Enter the date.');
 
   await expect(addedDay.getByLabel('Occasion')).toHaveValue('Regatta');
+});
+
+test('text typed before the session ended is saved after signing in again', async ({
+  staffPage,
+}) => {
+  const text = 'A long account of the work. '.repeat(200).trim();
+  await staffPage.goto(`${ADMIN_URL}/artworks/new`);
+  await staffPage.getByLabel('Title').fill(`Draft ${randomUUID().slice(0, 8)}`);
+  await staffPage.getByLabel('Text').fill(text);
+  await endStaffSession(staffPage);
+
+  await pressButton(staffPage, 'Save draft', 'You have been signed out');
+  const newTab = staffPage.context().waitForEvent('page');
+  await staffPage.getByRole('link', { name: 'Sign in again' }).click();
+  const signInPage = await newTab;
+  await submitStaffLogin(signInPage);
+  await expect(signInPage.getByText('Close this tab.')).toBeVisible();
+  await signInPage.close();
+  await staffPage.getByRole('button', { name: 'Back to my work' }).click();
+  await staffPage.getByRole('button', { name: 'Save draft' }).click();
+  await expect(staffPage.getByText('Saved.', { exact: true })).toBeVisible();
+
+  await staffPage.reload();
+  await expect(staffPage.getByLabel('Text')).toHaveValue(text);
+});
+
+test('saving without a connection keeps the form', async ({ staffPage }) => {
+  await staffPage.goto(`${ADMIN_URL}/artworks/new`);
+  await staffPage.getByLabel('Title').fill('Swell');
+  await staffPage.context().setOffline(true);
+
+  await pressButton(staffPage, 'Save draft', 'The server is not answering');
+
+  await expect(staffPage.getByLabel('Title')).toHaveValue('Swell');
+});
+
+test('a double click on Save creates one record', async ({ staffPage }) => {
+  const title = `Draft ${randomUUID().slice(0, 8)}`;
+  await staffPage.goto(`${ADMIN_URL}/artworks/new`);
+  await staffPage.getByLabel('Title').fill(title);
+
+  await staffPage.getByRole('button', { name: 'Save draft' }).dblclick();
+  await expect(staffPage.getByRole('heading', { name: title })).toBeVisible();
+
+  await staffPage.goto(`${ADMIN_URL}/artworks?q=${title}`);
+  await expect(staffPage.getByRole('link', { name: title })).toHaveCount(1);
+});
+
+test('a half-typed date stops the save', async ({ staffPage }) => {
+  await staffPage.goto(`${ADMIN_URL}/exhibitions/new`);
+  await staffPage.getByLabel('Last day').pressSequentially('11');
+
+  await staffPage.getByRole('button', { name: 'Save draft' }).click();
+
+  await expect(staffPage.getByLabel('Last day')).toBeFocused();
 });

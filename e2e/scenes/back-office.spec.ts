@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { ADMIN_URL, defineBackOfficeScene } from '../support/back-office';
+import { ADMIN_URL, defineBackOfficeScene, endStaffSession } from '../support/back-office';
 
 const PATHS_BY_SCENE = {
   dashboard: '/',
@@ -27,6 +27,7 @@ const PATHS_BY_SCENE = {
   staff: '/staff',
   'not-found': '/artworks/missing',
   'sign-in': '/sign-in',
+  'signed-in-again': '/signed-in',
 };
 
 for (const [name, path] of Object.entries(PATHS_BY_SCENE)) {
@@ -43,6 +44,8 @@ defineBackOfficeScene('admin-stop-kids', (page) => openStop(page, 701));
 
 defineBackOfficeScene('admin-stop-building', (page) => openStop(page, 502));
 
+defineBackOfficeScene('admin-stop-video', (page) => openStop(page, 104));
+
 defineBackOfficeScene('admin-stop-errors', async (page) => {
   await page.goto(`${ADMIN_URL}/stops/new`);
   await page.getByLabel('Stop number').fill('101');
@@ -53,7 +56,7 @@ defineBackOfficeScene('admin-stop-errors', async (page) => {
     .getByLabel('Choose file')
     .setInputFiles({ name: 'notes.mp3', mimeType: 'audio/mpeg', buffer: Buffer.from('Notes') });
   await expect(page.getByText('This file is damaged or is not a recording')).toBeVisible();
-  await page.getByLabel('Search artworks').fill('harbour');
+  await page.getByLabel('Search artworks').fill('night');
   await expect(page.locator('.reference-options button').first()).toBeVisible();
 });
 
@@ -64,4 +67,19 @@ defineBackOfficeScene('admin-edit-conflict', async (page) => {
   await page.locator('[name="version"]').evaluate((input) => input.setAttribute('value', '0'));
   await page.getByRole('button', { name: 'Save changes' }).click();
   await expect(page.getByText('Someone else saved this')).toBeVisible();
+});
+
+defineBackOfficeScene('admin-session-ended', async (page) => {
+  await page.goto(`${ADMIN_URL}/tours/new`);
+  await page.getByLabel('Title').fill('After Dark');
+  await endStaffSession(page);
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByRole('dialog', { name: 'You have been signed out' })).toBeVisible();
+});
+
+defineBackOfficeScene('admin-server-unreachable', async (page) => {
+  await page.goto(`${ADMIN_URL}/tours/new`);
+  await page.route(`${ADMIN_URL}/session`, (route) => route.abort());
+  await page.getByRole('button', { name: 'Save draft' }).click();
+  await expect(page.getByRole('dialog', { name: 'The server is not answering' })).toBeVisible();
 });

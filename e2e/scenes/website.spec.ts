@@ -39,6 +39,8 @@ async function signInAsMember(page: Page): Promise<void> {
 
 defineWebsiteScene('website-sign-in', (page) => page.goto(`${ACCOUNT_URL}/sign-in`));
 
+defineWebsiteScene('website-not-found', (page) => page.goto(`${ACCOUNT_URL}/missing`));
+
 defineWebsiteScene('website-mail-failure', async (page) => {
   await requestWebsiteCode(page, generateEmail(UNDELIVERABLE_PREFIX));
   await expect(page.getByRole('alert')).toContainText('We couldn’t send the email.');

@@ -12,13 +12,22 @@ const SCREEN_SIZES = {
   tablet: { width: 820, height: 1180 },
 };
 
-export async function signInAsStaff(page: Page): Promise<void> {
+/** The sign-in page must be open. */
+export async function submitStaffLogin(page: Page): Promise<void> {
   const { email, password } = testLogins.find(({ role }) => role === 'staff')!;
-  await page.goto(`${ADMIN_URL}/sign-in`);
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+async function signInAsStaff(page: Page): Promise<void> {
+  await page.goto(`${ADMIN_URL}/sign-in`);
+  await submitStaffLogin(page);
   await page.waitForURL(`${ADMIN_URL}/`);
+}
+
+export async function endStaffSession(page: Page): Promise<void> {
+  await page.context().clearCookies({ name: 'sotto_staff' });
 }
 
 /** Adds `staffPage`: a laptop-sized tab, signed in to the back office, beside `phone`. */

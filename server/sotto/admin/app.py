@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from fastapi import FastAPI, Response
+from fastapi import FastAPI
 from starlette.middleware import Middleware
 
 from sotto.admin import dashboard, uploads
@@ -19,7 +19,6 @@ from sotto.admin.sections import faq, imports, labels, memberships, moderation
 from sotto.admin.staff import accounts, sign_in
 from sotto.admin.staff.middleware import RequireStaffMiddleware
 from sotto.web.app import mount_web_app
-from sotto.web.rendering import redirect_to
 
 MAX_STAFF_BODY_BYTES = 1024**3
 
@@ -44,11 +43,6 @@ SECTIONS = [
 
 
 def mount_admin(app: FastAPI) -> None:
-    # The mount matches only addresses that continue with a slash.
-    @app.get("/admin", include_in_schema=False)
-    async def open_dashboard() -> Response:
-        return redirect_to("/admin/")
-
     admin_app = mount_web_app(
         app,
         "/admin",

@@ -74,8 +74,8 @@ def draw_silhouette(image: Image.Image) -> Image.Image:
     picture = shrink_image(image, MAX_THUMBNAIL_SIDE).convert("RGB")
     border_mask = Image.new("L", picture.size, 255)
     border_mask.paste(0, (8, 8, picture.width - 8, picture.height - 8))
-    border_colour = tuple(ImageStat.Stat(picture, border_mask).median)
-    distance = ImageChops.difference(picture, Image.new("RGB", picture.size, border_colour))
+    border_color = tuple(ImageStat.Stat(picture, border_mask).median)
+    distance = ImageChops.difference(picture, Image.new("RGB", picture.size, border_color))
     smoothed_distance = distance.convert("L").filter(ImageFilter.GaussianBlur(3))
     threshold = ImageStat.Stat(smoothed_distance).mean[0]
     shape_mask = smoothed_distance.point(lambda value: 255 if value > threshold else 0)

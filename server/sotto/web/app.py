@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from fastapi import Depends, FastAPI
+from fastapi import Depends, FastAPI, Response
 from starlette.middleware import Middleware
 from starlette.middleware.sessions import SessionMiddleware
 from starlette.staticfiles import StaticFiles
 
 from sotto.web.csrf import verify_csrf_token
 from sotto.web.error_pages import register_error_pages
+from sotto.web.rendering import redirect_to
 from sotto.web.security_headers import SecurityHeadersMiddleware
 
 
@@ -38,7 +39,7 @@ def mount_web_app(
                 secret_key=f"{cookie_name}:{secret_key}",
                 session_cookie=cookie_name,
                 max_age=int(cookie_lifetime.total_seconds()),
-                path=path or "/",
+                path=path,
                 https_only=True,
             ),
             *middleware,
@@ -48,5 +49,11 @@ def mount_web_app(
     register_error_pages(web_app)
     static_directories = [(package, "static") for package in (*static_packages, "sotto.web")]
     web_app.mount("/static", StaticFiles(packages=[*static_directories]))
+
+    # The mount matches only addresses that continue with a slash.
+    @parent_app.get(path, include_in_schema=False)
+    async def open_start_page() -> Response:
+        return redirect_to(f"{path}/")
+
     parent_app.mount(path, web_app)
     return web_app

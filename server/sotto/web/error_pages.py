@@ -38,9 +38,11 @@ ERROR_TEXT_BY_STATUS: dict[int, tuple[str, str]] = {
 
 
 def render_error_page(request: Request, status_code: int) -> HTMLResponse:
+    """Middleware may set `request.state.error_template` to add its application's navigation."""
+    template_name = getattr(request.state, "error_template", "web/error.html")
     heading, advice = ERROR_TEXT_BY_STATUS.get(status_code, DEFAULT_ERROR_TEXT)
     context = {"heading": heading, "advice": advice}
-    return render_page(request, "web/error.html", context, status_code)
+    return render_page(request, template_name, context, status_code)
 
 
 def render_database_error_page(request: Request, error: OperationalError) -> HTMLResponse:

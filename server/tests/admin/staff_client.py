@@ -9,8 +9,8 @@ STAFF_PASSWORD = "seven lanterns on the quay"
 class StaffClient(TestClient):
     """A browser on the back office. It follows redirects, so a response shows the flash message."""
 
-    def __init__(self, app):
-        super().__init__(app, base_url="https://testserver")
+    def __init__(self, app, **options):
+        super().__init__(app, base_url="https://testserver", **options)
 
     def read_csrf_token(self):
         return find_input_value(self.get("/admin/sign-in").text, "csrf_token")

@@ -86,8 +86,12 @@ def test_guest_cannot_send_a_large_body(guest_client, path, expected_status):
 
 
 @pytest.mark.parametrize("path", ["/admin/", "/admin/missing", SIGN_IN_PATH])
-def test_pages_have_a_content_security_policy_and_are_not_cached(staff_client, path):
-    headers = staff_client.get(path).headers
+def test_pages_have_a_content_security_policy(staff_client, path):
+    policy = staff_client.get(path).headers["Content-Security-Policy"]
 
-    assert headers["Content-Security-Policy"].startswith("default-src 'self';")
-    assert headers["Cache-Control"] == "no-store"
+    assert policy.startswith("default-src 'self';")
+
+
+@pytest.mark.parametrize("path", ["/admin/", "/admin/missing", "/admin/session", SIGN_IN_PATH])
+def test_pages_are_not_cached(staff_client, path):
+    assert staff_client.get(path).headers["Cache-Control"] == "no-store"

@@ -29,13 +29,16 @@ def test_editing_keeps_the_code(artwork, artwork_form, fetch_catalog):
     assert expected.items() <= fetch_catalog()["artworks"][0].items()
 
 
-def test_making_a_work_app_only_issues_a_code_and_asks_for_a_reprint(
-    session, artwork, artwork_form, upload_image
-):
-    page = artwork_form.submit({"exclusive": "y", "image": upload_image()})
+def test_making_a_work_app_only_issues_a_code(session, artwork, artwork_form, upload_image):
+    artwork_form.submit({"exclusive": "y", "image": upload_image()})
 
     session.refresh(artwork)
     assert len(artwork.qr_code) == EXCLUSIVE_CODE_LENGTH
+
+
+def test_making_a_work_app_only_asks_for_a_reprint(artwork_form, upload_image):
+    page = artwork_form.submit({"exclusive": "y", "image": upload_image()})
+
     assert "Print a new label" in page.text
 
 

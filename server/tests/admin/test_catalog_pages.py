@@ -2,9 +2,7 @@
 
 import pytest
 
-from tests.factories import (
-    build_catalog,
-)
+from tests.factories import build_catalog
 
 MARKUP = "\"'><script>alert(1)</script>{{ 7 * 7 }}"
 SLUGS = ["exhibitions", "events", "outlets", "artworks", "tours", "stops", "pins", "floors"]

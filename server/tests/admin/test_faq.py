@@ -82,5 +82,9 @@ def test_a_second_click_creates_no_second_entry(staff_client, session, question_
     assert len(session.scalars(select(FaqEntry)).all()) == 1
 
 
+def test_dismissing_returns_to_the_same_search(staff_client, question_url):
+    assert staff_client.submit(f"{question_url}/delete?q=any&page=2").url.query == b"q=any&page=2"
+
+
 def test_a_dismissed_question_leaves_the_list(staff_client, question_url):
     assert "No unanswered questions" in staff_client.submit(f"{question_url}/delete").text

@@ -54,11 +54,16 @@ def test_a_preview_saves_nothing(staff_client, session):
     assert list_titles(session) == []
 
 
-def test_applying_saves_the_rows_and_discards_the_upload(staff_client, session):
+def test_applying_saves_the_rows(staff_client, session):
     response = apply_preview(staff_client, open_preview(staff_client, ARTWORKS))
 
     assert "2 added, 0 changed, 0 unchanged." in response.text
     assert list_titles(session) == ["Red Sails", "Swell"]
+
+
+def test_applying_discards_the_upload(staff_client, session):
+    apply_preview(staff_client, open_preview(staff_client, ARTWORKS))
+
     assert count_uploads(session) == 0
 
 

@@ -36,6 +36,10 @@ def test_edit_can_remove_the_expiry(staff_client, session, save):
     assert session.execute(select(Membership.expires_on)).one() == (None,)
 
 
+def test_any_expiry_date_that_an_import_accepts_can_be_saved(staff_client):
+    assert "Saved." in add_membership(staff_client, expires_on="2999-12-31").text
+
+
 def test_second_membership_of_an_email_is_refused(staff_client, save):
     save(build_membership())
 

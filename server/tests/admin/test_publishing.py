@@ -134,15 +134,18 @@ def test_deleting_an_artwork_in_use_names_the_stop(staff_client, save):
     assert "Sails at dawn" in response.text
 
 
-def test_deleting_an_exhibition_in_use_names_its_tour_and_counts_its_artworks(staff_client, save):
+def test_deleting_an_exhibition_in_use_names_its_tour(staff_client, save):
     exhibition = build_exhibition()
-    artworks = [build_artwork(exhibition=exhibition) for _ in range(12)]
-    save(build_tour(title="Harbour walk", exhibition=exhibition), *artworks)
+    save(build_tour(title="Harbour walk", exhibition=exhibition))
 
-    response = staff_client.delete_record(f"/admin/exhibitions/{exhibition.id}")
+    assert "Harbour walk" in staff_client.delete_record(f"/admin/exhibitions/{exhibition.id}").text
 
-    assert "Harbour walk" in response.text
-    assert "And 2 more" in response.text
+
+def test_deleting_an_exhibition_in_use_counts_the_artworks_beyond_ten(staff_client, save):
+    exhibition = build_exhibition()
+    save(*(build_artwork(exhibition=exhibition) for _ in range(12)))
+
+    assert "And 2 more" in staff_client.delete_record(f"/admin/exhibitions/{exhibition.id}").text
 
 
 def test_deleting_a_floor_in_use_names_its_pins(staff_client, outlet_url):

@@ -2,7 +2,9 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import select
 
+from sotto.admin.models import StaffSession
 from sotto.admin.staff.service import SESSION_IDLE_TIMEOUT
 from sotto.admin.staff.sign_in import EMAIL_AND_ADDRESS_LIMIT
 from sotto.orm import get_utc_now
@@ -20,9 +22,11 @@ def test_signing_in_opens_the_dashboard(guest_client):
 
 
 def test_signing_in_returns_to_the_requested_page(guest_client):
-    sign_in_url = guest_client.get("/admin/staff").url
+    sign_in_url = guest_client.get("/admin/artworks?q=red&page=2").url
 
-    assert guest_client.submit(sign_in_url, CREDENTIALS).url.path == "/admin/staff"
+    response = guest_client.submit(sign_in_url, CREDENTIALS)
+
+    assert response.url.raw_path == b"/admin/artworks?q=red&page=2"
 
 
 def test_signing_in_never_leaves_the_back_office(guest_client):
@@ -88,3 +92,19 @@ def test_activity_postpones_the_session_timeout(staff_client):
 
     with time_machine.travel(start_time + SESSION_IDLE_TIMEOUT * 1.5):
         assert staff_client.get("/admin/").url.path == "/admin/"
+
+
+def test_signing_in_deletes_the_expired_sessions(staff_client, guest_client, session):
+    with time_machine.travel(get_utc_now() + SESSION_IDLE_TIMEOUT):
+        guest_client.sign_in()
+
+    assert len(session.scalars(select(StaffSession)).all()) == 1
+
+
+def test_form_from_an_earlier_session_saves_with_the_refreshed_token(staff_client, open_form):
+    form = open_form("/admin/artworks/new")
+    staff_client.sign_in()
+
+    csrf_token = staff_client.get("/admin/session").json()["csrfToken"]
+
+    assert "Saved." in form.submit({"title": "Swell", "csrf_token": csrf_token}).text

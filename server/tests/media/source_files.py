@@ -5,8 +5,8 @@ import numpy as np
 from PIL import Image
 
 
-def write_image(path, size=(64, 48), mode="RGB", colour="red", **save_options):
-    Image.new(mode, size, colour).save(path, **save_options)
+def write_image(path, size=(64, 48), mode="RGB", color="red", **save_options):
+    Image.new(mode, size, color).save(path, **save_options)
     return path
 
 

@@ -33,8 +33,8 @@ def test_exif_rotation_is_applied(tmp_path):
     assert (asset.width, asset.height) == (48, 64)
 
 
-def test_cmyk_jpeg_keeps_its_colour(tmp_path):
-    source_path = write_image(tmp_path / "a.jpg", mode="CMYK", colour=(0, 255, 255, 0))
+def test_cmyk_jpeg_keeps_its_color(tmp_path):
+    source_path = write_image(tmp_path / "a.jpg", mode="CMYK", color=(0, 255, 255, 0))
 
     asset = import_image(source_path, tmp_path)
 
@@ -42,13 +42,13 @@ def test_cmyk_jpeg_keeps_its_colour(tmp_path):
 
 
 def test_16_bit_scan_keeps_its_tone(tmp_path):
-    asset = import_image(write_image(tmp_path / "a.tiff", mode="I;16", colour=32768), tmp_path)
+    asset = import_image(write_image(tmp_path / "a.tiff", mode="I;16", color=32768), tmp_path)
 
     assert read_pixel(tmp_path / asset.id) == pytest.approx((128, 128, 128, 255), abs=2)
 
 
 def test_floor_stays_a_transparent_png(tmp_path):
-    source_path = write_image(tmp_path / "a.png", mode="RGBA", colour=(0, 0, 0, 0))
+    source_path = write_image(tmp_path / "a.png", mode="RGBA", color=(0, 0, 0, 0))
 
     asset = import_floor_image(source_path, tmp_path)
 

@@ -19,14 +19,21 @@ def browser(app, mailer):
 
 def test_account_created_on_the_website_signs_in_to_the_api(browser, client, mailer):
     browser.submit("/create", email="Ana@Example.com")
-    welcome_page = browser.submit("/code", code=mailer.get_latest_code())
+    browser.submit("/code", code=mailer.get_latest_code())
     browser.submit("/welcome", display_name="Ana Lima")
     browser.submit("/password", password=PASSWORD)
 
     response = client.post("/auth/password", json={"email": EMAIL, "password": PASSWORD})
 
-    assert welcome_page.url.path == "/account/welcome"
     assert response.json()["user"]["displayName"] == "Ana Lima"
+
+
+def test_new_account_is_asked_for_a_name(browser):
+    assert browser.sign_in().url.path == "/account/welcome"
+
+
+def test_address_without_a_slash_keeps_the_scheme_of_the_proxy(client):
+    assert client.get("/account", follow_redirects=False).headers["Location"] == "/account/"
 
 
 def test_password_set_in_the_app_signs_in_to_the_website(browser, ana):

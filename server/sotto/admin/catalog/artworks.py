@@ -23,6 +23,7 @@ from sotto.catalog.enums import PinCategory
 from sotto.catalog.models import LONG_TEXT_LENGTH, Artwork, Exhibition, Stop
 from sotto.comments.models import Comment, CommentStatus
 from sotto.media.service import create_silhouette, merge_asset
+from sotto.web.forms import FormText
 from sotto.wording import format_count, join_phrases
 
 REPRINT_WARNING = (
@@ -49,15 +50,22 @@ class ArtworkForm(RecordForm):
     image_alt_text = define_alt_text_field()
     pin = PinField(PinCategory.STOP)
 
+    def __init__(
+        self, context: RequestContext, record: Artwork, form_text: FormText | None = None
+    ) -> None:
+        super().__init__(context, record, form_text)
+        self.stop_links = find_usages(context, Stop.artwork_id, record.id) if record.id else []
+        if self.stop_links and not self.exclusive.data:
+            self.exclusive.render_kw = {"disabled": True}
+            self.exclusive.description = "A work that has a tour stop cannot be app-only."
+
     def validate_accession_number(self, field: Field) -> None:
         if field.data and (duplicate := self.find_duplicate(Artwork.accession_number, field.data)):
             raise ValidationError(f"“{duplicate.title}” already has this accession number.")
 
     def validate_exclusive(self, field: Field) -> None:
-        if not field.data or self.record.id is None:
-            return
-        if stops := find_usages(self.context, Stop.artwork_id, self.record.id):
-            titles = join_phrases([f"“{stop.label}”" for stop in stops])
+        if field.data and self.stop_links:
+            titles = join_phrases([f"“{stop.label}”" for stop in self.stop_links])
             raise ValidationError(
                 f"An app-only work cannot have a tour stop. First remove it from {titles}."
             )
@@ -71,7 +79,7 @@ class ArtworkResource(PinnedResource[Artwork]):
     description = "The online collection. Every work has a code that visitors can scan or type."
     icon = "color-palette"
     form_class = ArtworkForm
-    list_template = "admin/catalog/artwork_list.html"
+    list_template = "admin/records/importable_list.html"
     form_template = "admin/catalog/artwork.html"
     search_columns = (Artwork.title, Artwork.artist, Artwork.accession_number, Artwork.qr_code)
     column_headings = ("Accession number", "Code")

@@ -16,6 +16,7 @@ from sotto.admin.section import NavigationGroup
 from sotto.admin.uploads import UploadKind
 from sotto.catalog.enums import PinCategory
 from sotto.catalog.models import Event
+from sotto.orm import get_utc_now
 
 
 class EventForm(RecordForm):
@@ -59,6 +60,9 @@ class EventResource(PinnedResource[Event]):
     def describe_row(self, context: RequestContext, record: Event) -> Row:
         cells = [context.format_time(record.starts_at), describe_pin(record.location_pin)]
         return Row(record.price_note or "", cells, record.image)
+
+    def has_ended(self, context: RequestContext, record: Event) -> bool:
+        return record.ends_at <= get_utc_now()
 
     def list_missing(self, record: Event) -> list[str]:
         return list_absent({"a description": record.description, "a map pin": record.location_pin})

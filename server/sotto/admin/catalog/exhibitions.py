@@ -36,6 +36,10 @@ def build_on_show_condition(today: date) -> ColumnElement[bool]:
     return and_(Exhibition.is_published, Exhibition.start_date <= today, has_not_ended)
 
 
+def has_exhibition_ended(exhibition: Exhibition, today: date) -> bool:
+    return exhibition.end_date is not None and exhibition.end_date < today
+
+
 class ExhibitionForm(RecordForm):
     title = define_text_field("Title", is_required=True)
     kind = define_enum_field("Kind", KIND_LABELS)
@@ -76,8 +80,11 @@ class ExhibitionResource(PinnedResource[Exhibition]):
         )
 
     def describe_row(self, context: RequestContext, record: Exhibition) -> Row:
-        cells = [_describe_dates(record, context.today), describe_pin(record.pin)]
+        cells = [_describe_dates(record), describe_pin(record.pin)]
         return Row(KIND_LABELS[record.kind], cells, record.image)
+
+    def has_ended(self, context: RequestContext, record: Exhibition) -> bool:
+        return has_exhibition_ended(record, context.today)
 
     def build_filters(self, context: RequestContext) -> Mapping[str, ListFilter]:
         has_tour = (
@@ -105,11 +112,9 @@ class ExhibitionResource(PinnedResource[Exhibition]):
         return self.list_tours(context, record) + artworks
 
 
-def _describe_dates(exhibition: Exhibition, today: date) -> str:
+def _describe_dates(exhibition: Exhibition) -> str:
     if exhibition.end_date is None:
         return f"From {format_date(exhibition.start_date)}"
-    if exhibition.end_date < today:
-        return f"Ended {format_date(exhibition.end_date)}"
     return f"{format_date(exhibition.start_date)} – {format_date(exhibition.end_date)}"
 
 

@@ -30,6 +30,8 @@ def describe_kind(pin: MapPin) -> str:
 
 
 class PinForm(RecordForm, PositionForm):
+    is_level_required = True
+
     facility_type = SelectField(
         "Marks",
         choices=[("", CATEGORY_LABELS[PinCategory.VENUE]), *FACILITY_LABELS.items()],
@@ -38,8 +40,6 @@ class PinForm(RecordForm, PositionForm):
 
     def check_combination(self) -> None:
         super().check_combination()
-        if self.level.data is None:
-            self.level.errors.append("Choose a floor.")
         if not self.name.data:
             self.name.errors.append("Fill in this field.")
 

@@ -37,7 +37,13 @@ class StopForm(RecordForm):
         description="Visitors type it on the app’s keypad.",
     )
     tour = ReferenceField("Tour", Tour, "/admin/tours", validators=[DataRequired("Choose a tour.")])
-    artwork = ReferenceField("Artwork", Artwork, "/admin/artworks")
+    artwork = ReferenceField(
+        "Artwork",
+        Artwork,
+        "/admin/artworks",
+        excluded_filter="app-only",
+        description="App-only works are not listed, because they cannot have a stop.",
+    )
     media = MediaField("Recording", UploadKind.RECORDING)
     transcript = define_prose_field("Transcript", "For visitors who read instead of listening.")
     image = MediaField(

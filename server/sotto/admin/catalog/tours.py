@@ -3,6 +3,7 @@ from collections.abc import Mapping
 from sqlalchemy import Select, and_, not_, or_, select
 from sqlalchemy.orm import joinedload, selectinload
 
+from sotto.admin.catalog.exhibitions import has_exhibition_ended
 from sotto.admin.catalog.resource import build_attention_item, list_absent
 from sotto.admin.catalog.stops import stop_resource
 from sotto.admin.context import RequestContext
@@ -17,6 +18,7 @@ from sotto.admin.section import AttentionItem, NavigationGroup
 from sotto.admin.uploads import UploadKind
 from sotto.catalog.enums import ExhibitionKind, TourCategory
 from sotto.catalog.models import Exhibition, Stop, Tour
+from sotto.web.forms import FormText
 from sotto.wording import format_count
 
 CATEGORY_LABELS = {
@@ -40,6 +42,13 @@ class TourForm(RecordForm):
     image = MediaField("Cover picture", UploadKind.IMAGE)
     image_alt_text = define_alt_text_field()
     stops = StopOrderField("Order of the stops")
+
+    def __init__(
+        self, context: RequestContext, record: Tour, form_text: FormText | None = None
+    ) -> None:
+        super().__init__(context, record, form_text)
+        if record.is_published:
+            self.exhibition.excluded_filter = "drafts"
 
 
 class TourResource(Resource[Tour]):
@@ -68,6 +77,10 @@ class TourResource(Resource[Tour]):
         exhibition_title = record.exhibition.title if record.exhibition else ""
         cells = [format_count(len(record.stops), "stop"), exhibition_title]
         return Row(CATEGORY_LABELS[record.category], cells, record.image)
+
+    def has_ended(self, context: RequestContext, record: Tour) -> bool:
+        exhibition = record.exhibition
+        return exhibition is not None and has_exhibition_ended(exhibition, context.today)
 
     def build_filters(self, context: RequestContext) -> Mapping[str, ListFilter]:
         is_withheld = or_(

@@ -47,6 +47,8 @@ class PercentField(FloatField):
 class PositionForm(ValueForm):
     """A point on a floor. An empty `level` means that there is none."""
 
+    is_level_required = False
+
     level = SelectField("Floor", coerce=lambda level: int(level) if level else None)
     wing = SelectField("Wing", coerce=Wing, default=Wing.A)
     x = PercentField("From the left (%)")
@@ -60,7 +62,8 @@ class PositionForm(ValueForm):
             select(MapFloor).options(joinedload(MapFloor.image)).order_by(MapFloor.level)
         ).all()
         self.pins = session.scalars(select(MapPin).order_by(MapPin.level, MapPin.name)).all()
-        self.level.choices = [("", describe_pin(None))] + [
+        empty_choices = [] if self.is_level_required else [("", describe_pin(None))]
+        self.level.choices = empty_choices + [
             (floor.level, describe_floor(floor), {"data-image-url": floor.image.url})
             for floor in self.floors
         ]
@@ -89,7 +92,10 @@ class SharedPositionForm(PositionForm):
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        pin_choices = [(pin.id, describe_pin(pin)) for pin in self.pins]
+        wing_names = dict(self.wing.choices)
+        pin_choices = [
+            (pin.id, f"{describe_pin(pin)} · {wing_names[pin.wing]}") for pin in self.pins
+        ]
         self.shared_pin_id.choices = [("", "Nothing else: it has its own pin"), *pin_choices]
 
 

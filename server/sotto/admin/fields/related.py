@@ -28,11 +28,26 @@ class RelatedRowField(Field):
 
 
 class ReferenceField(RelatedRowField):
-    """A record of another resource, which staff find by searching `resource_url`."""
+    """A record of another resource, which staff find by searching `resource_url`.
 
-    def __init__(self, label: str, model: type[Base], resource_url: str, **options: Any) -> None:
+    `excluded_filter` names that resource's list filter whose records saving would refuse.
+    """
+
+    def __init__(
+        self,
+        label: str,
+        model: type[Base],
+        resource_url: str,
+        excluded_filter: str = "",
+        **options: Any,
+    ) -> None:
         super().__init__(label, model, **options)
         self.resource_url = resource_url
+        self.excluded_filter = excluded_filter
+
+    @property
+    def options_url(self) -> str:
+        return f"{self.resource_url}/options?exclude={self.excluded_filter}"
 
 
 class MediaField(RelatedRowField):

@@ -36,17 +36,21 @@ def define_integer_field(
             )
 
     validators = [_build_presence_validator(is_required), validate_range]
-    return IntegerField(label, validators, description=description)
+    limits = {"min": allowed_values[0], "max": allowed_values[-1]}
+    return IntegerField(label, validators, description=description, render_kw=limits)
 
 
-def define_date_field(label: str, *, is_required: bool, description: str = "") -> Field:
+def define_date_field(
+    label: str, years: range = DATE_YEARS, *, is_required: bool, description: str = ""
+) -> Field:
     def validate_year(form: Form, field: Field) -> None:
-        if not _has_year_in(field.data, DATE_YEARS):
+        if not _has_year_in(field.data, years):
             field.errors.clear()
-            raise StopValidation(f"Enter a date from {DATE_YEARS[0]} to {DATE_YEARS[-1]}.")
+            raise StopValidation(f"Enter a date from {years[0]} to {years[-1]}.")
 
     validators = [_build_presence_validator(is_required), validate_year]
-    return DateField(label, validators, description=description)
+    limits = {"min": f"{years[0]}-01-01", "max": f"{years[-1]}-12-31"}
+    return DateField(label, validators, description=description, render_kw=limits)
 
 
 class MuseumTimeField(DateTimeLocalField):
@@ -54,6 +58,10 @@ class MuseumTimeField(DateTimeLocalField):
 
     validators = (InputRequired("Enter a date and a time."),)
     data: Any
+
+    def __init__(self, label: str, **options: Any) -> None:
+        limits = {"min": f"{TIME_YEARS[0]}-01-01T00:00", "max": f"{TIME_YEARS[-1]}-12-31T23:59"}
+        super().__init__(label, render_kw=limits, **options)
 
     def process_formdata(self, valuelist: list[str]) -> None:
         self.data = None

@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from typing import Any, ClassVar, Generic, TypeVar
+from typing import Any, ClassVar, Generic, Literal, TypeVar
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, inspect
 
@@ -22,6 +22,12 @@ class Row:
     subtitle: str = ""
     cells: Sequence[str] = ()
     image: MediaAsset | None = None
+
+
+@dataclass(frozen=True)
+class Status:
+    label: str
+    category: Literal["success", "warning", "neutral"] = "neutral"
 
 
 @dataclass(frozen=True)
@@ -74,6 +80,22 @@ class Resource(Generic[RecordT]):
 
     def describe_row(self, context: RequestContext, record: RecordT) -> Row:
         return Row()
+
+    def describe_status(self, context: RequestContext, record: Any) -> Status | None:
+        """Return the record's badge, or None if records of this kind have none."""
+        if not self.is_publishable:
+            return None
+        if not record.is_published:
+            return Status("Draft")
+        if self.list_missing(record):
+            return Status("Incomplete", "warning")
+        return (
+            Status("Ended") if self.has_ended(context, record) else Status("Published", "success")
+        )
+
+    def has_ended(self, context: RequestContext, record: RecordT) -> bool:
+        """Return whether the app hides the published `record` because its dates are past."""
+        return False
 
     def build_filters(self, context: RequestContext) -> Mapping[str, ListFilter]:
         """Return the list's tabs, by the value of the `filter` query parameter."""

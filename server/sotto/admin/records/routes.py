@@ -4,6 +4,7 @@ from http import HTTPStatus
 from typing import Annotated, Any
 
 from fastapi import APIRouter, Query, Response
+from sqlalchemy import Select
 
 from sotto.admin.context import ContextDependency, RequestContext, WriteContextDependency
 from sotto.admin.paging import ListQueryDependency, build_search_filter, load_page
@@ -29,6 +30,10 @@ def build_resource_router(resource: Resource[Any]) -> APIRouter:
             raise NotFoundError(f"No {resource.singular_name} has the id {record_id!r}.")
         return record
 
+    def select_matches(search_text: str) -> Select[Any]:
+        search_filter = build_search_filter(search_text, resource.search_columns)
+        return resource.select_records().where(search_filter)
+
     @router.get("")
     def list_records(
         context: ContextDependency,
@@ -36,8 +41,7 @@ def build_resource_router(resource: Resource[Any]) -> APIRouter:
         filter_name: Annotated[str, Query(alias="filter")] = "",
     ) -> Response:
         filters = resource.build_filters(context)
-        search_filter = build_search_filter(query.q, resource.search_columns)
-        statement = resource.select_records().where(search_filter)
+        statement = select_matches(query.q)
         if filter_name in filters:
             statement = statement.where(filters[filter_name].condition)
         values = {
@@ -49,11 +53,14 @@ def build_resource_router(resource: Resource[Any]) -> APIRouter:
         return context.render_page(resource.list_template, values)
 
     @router.get("/options")
-    def list_options(context: ContextDependency, query: ListQueryDependency) -> Response:
-        """Return the search results that a ReferenceField shows."""
-        search_filter = build_search_filter(query.q, resource.search_columns)
-        page = load_page(context.session, resource.select_records().where(search_filter), 1)
-        values = {"resource": resource, "page": page}
+    def list_options(
+        context: ContextDependency, query: ListQueryDependency, exclude: str = ""
+    ) -> Response:
+        """Return a ReferenceField's search results, without those of the list filter `exclude`."""
+        statement = select_matches(query.q)
+        if excluded_filter := resource.build_filters(context).get(exclude):
+            statement = statement.where(~excluded_filter.condition)
+        values = {"resource": resource, "page": load_page(context.session, statement, 1)}
         return context.render_page("admin/records/options.html", values)
 
     @router.get("/new")

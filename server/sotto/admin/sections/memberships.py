@@ -1,21 +1,26 @@
 from collections.abc import Mapping
 from contextlib import suppress
-from datetime import date
 
 from sqlalchemy import Select, and_, or_, select
-from wtforms import DateField, EmailField, Field, SelectField
-from wtforms.validators import Optional, ValidationError
+from wtforms import EmailField, Field, SelectField
+from wtforms.validators import ValidationError
 
-from sotto.accounts.models import MAX_MEMBER_NO_LENGTH, Membership, MembershipTier
+from sotto.accounts.models import MAX_MEMBER_NO_LENGTH, Membership, MembershipStatus, MembershipTier
 from sotto.admin.context import RequestContext, format_date
 from sotto.admin.fields.form import RecordForm
+from sotto.admin.fields.scalars import define_date_field
 from sotto.admin.fields.text import define_text_field
-from sotto.admin.records.resource import ListFilter, Resource, Row
+from sotto.admin.records.resource import ListFilter, Resource, Row, Status
 from sotto.admin.records.routes import build_resource_section
 from sotto.admin.section import NavigationGroup
 from sotto.email_addresses import InvalidEmailError, normalize_email
+from sotto.imports.dates import PLAUSIBLE_YEARS
 
-EXPIRY_YEARS = range(1900, 2200)
+STATUSES = {
+    MembershipStatus.ACTIVE: Status("Active", "success"),
+    MembershipStatus.EXPIRED: Status("Expired", "warning"),
+    MembershipStatus.NONE: Status("Not a member"),
+}
 
 
 def normalize_valid_email(text: str | None) -> str | None:
@@ -42,9 +47,10 @@ class MembershipForm(RecordForm):
         is_required=True,
         description="The QR code on the member card holds this number.",
     )
-    expires_on = DateField(
+    expires_on = define_date_field(
         "Expiry date",
-        [Optional()],
+        PLAUSIBLE_YEARS,
+        is_required=False,
         description="The last valid day. Leave it empty for a life membership.",
     )
 
@@ -56,10 +62,6 @@ class MembershipForm(RecordForm):
         if self.find_duplicate(Membership.email, email):
             raise ValidationError("This email already has a membership. Search for it to edit it.")
 
-    def validate_expires_on(self, field: Field) -> None:
-        if isinstance(field.data, date) and field.data.year not in EXPIRY_YEARS:
-            raise ValidationError("Enter the year with all four digits.")
-
 
 class MembershipResource(Resource[Membership]):
     model = Membership
@@ -70,8 +72,8 @@ class MembershipResource(Resource[Membership]):
     icon = "card"
     form_class = MembershipForm
     search_columns = (Membership.email, Membership.member_no)
-    column_headings = ("Status", "Expiry date")
-    list_template = "admin/memberships/list.html"
+    column_headings = ("Expiry date",)
+    list_template = "admin/records/importable_list.html"
 
     def get_title(self, record: Membership) -> str:
         return record.email or "No email (account deleted)"
@@ -84,10 +86,10 @@ class MembershipResource(Resource[Membership]):
 
     def describe_row(self, context: RequestContext, record: Membership) -> Row:
         expiry = format_date(record.expires_on) if record.expires_on else "Never"
-        status = record.get_status(context.today)
-        return Row(
-            f"{record.tier.capitalize()} · {record.member_no}", [status.capitalize(), expiry]
-        )
+        return Row(f"{record.tier.capitalize()} · {record.member_no}", [expiry])
+
+    def describe_status(self, context: RequestContext, record: Membership) -> Status:
+        return STATUSES[record.get_status(context.today)]
 
     def build_filters(self, context: RequestContext) -> Mapping[str, ListFilter]:
         has_tier = Membership.tier != MembershipTier.NONE

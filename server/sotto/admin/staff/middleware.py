@@ -41,11 +41,18 @@ class RequireStaffMiddleware:
         except OperationalError as error:
             return render_database_error_page(request, error)
         if account is None:
-            query = f"?{urlencode({'next': path})}" if request.method == "GET" else ""
-            return redirect_to(SIGN_IN_PATH + query)
+            return redirect_to(_build_sign_in_url(request))
         request.state.staff = account
+        request.state.error_template = "admin/error.html"
         set_body_limit(request.scope, self.max_body_bytes)
         return self.app
+
+
+def _build_sign_in_url(request: Request) -> str:
+    if request.method != "GET":
+        return SIGN_IN_PATH
+    path, query = request.scope["path"], request.scope["query_string"].decode("latin-1")
+    return f"{SIGN_IN_PATH}?{urlencode({'next': f'{path}?{query}' if query else path})}"
 
 
 async def _authenticate_request(request: Request) -> StaffAccount | None:

@@ -47,10 +47,7 @@ def resume_session(session: Session, token: str) -> StaffAccount | None:
     staff_session = session.get(
         StaffSession, hash_token(token), with_for_update={"of": StaffSession}
     )
-    if staff_session is None:
-        return None
-    if staff_session.expires_at <= get_utc_now():
-        session.delete(staff_session)
+    if staff_session is None or staff_session.expires_at <= get_utc_now():
         return None
     staff_session.expires_at = get_utc_now() + SESSION_IDLE_TIMEOUT
     return staff_session.account

@@ -7,12 +7,15 @@ from wtforms.validators import DataRequired, InputRequired
 
 from sotto.admin.fields.form import AdminForm
 from sotto.admin.fields.text import validate_email
+from sotto.admin.models import StaffSession
 from sotto.admin.staff import service
 from sotto.admin.staff.middleware import SESSION_TOKEN_KEY, SIGN_IN_PATH
 from sotto.database import DatabaseDependency, SessionDependency
 from sotto.email_addresses import normalize_email
+from sotto.expired_rows import delete_expired_rows
 from sotto.passwords import verify_password
 from sotto.rate_limits.service import RateLimit, RateLimitedError
+from sotto.web.csrf import get_csrf_token
 from sotto.web.forms import FormDependency
 from sotto.web.rendering import redirect_to, render_page, set_flash
 
@@ -69,11 +72,24 @@ def sign_in(
     # A success is not counted, and does not erase anyone's failed guesses.
     for limit, subject in subjects_by_limit.items():
         limit.refund_attempt(database, subject)
+    delete_expired_rows(database, StaffSession.token_hash, StaffSession.expires_at)
     # Clearing also replaces the CSRF token that was issued before signing in.
     request.session.clear()
     request.session[SESSION_TOKEN_KEY] = service.start_session(session, account)
     next_path = request.query_params.get("next", "")
     return redirect_to(next_path if next_path.startswith("/admin/") else "/admin/")
+
+
+@router.get("/session")
+async def get_session(request: Request) -> dict[str, str]:
+    """Give an open page the current CSRF token, which every sign-in replaces."""
+    return {"csrfToken": get_csrf_token(request)}
+
+
+@router.get("/signed-in")
+def show_signed_in(request: Request) -> Response:
+    """End a sign-in that another tab, which holds unsaved work, has opened."""
+    return render_page(request, "admin/staff/signed_in.html")
 
 
 @router.post("/sign-out")

@@ -2,7 +2,7 @@
   position: relative;
   display: grid;
   align-content: end;
-  min-height: 190px;
+  min-height: 230px;
   padding: 24px;
   overflow: hidden;
   border-radius: var(--large-radius);
@@ -15,11 +15,12 @@
   position: absolute;
   z-index: -1;
   inset: 0 0 0 auto;
-  width: 62%;
+  /* A wider box would show only a strip of the picture. */
+  width: min(70%, 480px);
   height: 100%;
   object-fit: cover;
-  object-position: 50% 42%;
-  mask-image: linear-gradient(to right, transparent, #000 50%);
+  object-position: 50% 25%;
+  mask-image: linear-gradient(to right, transparent, #000 40%);
 }
 
 .museum-banner .eyebrow {
@@ -47,6 +48,7 @@
 .attention-grid {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(100%, 340px), 1fr));
+  align-items: start;
   gap: 20px;
 }
 

@@ -40,7 +40,8 @@
 
 .media-preview :is(img, video) {
   display: block;
-  width: 220px;
+  width: auto;
+  max-width: min(100%, 280px);
   height: 160px;
   margin-bottom: 6px;
   border-radius: 8px;
@@ -50,6 +51,7 @@
 
 .media-preview .floor img {
   width: 100%;
+  max-width: none;
   height: 360px;
   padding: 12px;
 }
@@ -116,6 +118,10 @@
   cursor: pointer;
 }
 
+.reference-options .badge {
+  margin-left: auto;
+}
+
 .reference-options button:is(:hover, :focus) {
   background: var(--surface);
 }
@@ -158,12 +164,25 @@
 }
 
 details.card summary {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  list-style: none;
   cursor: pointer;
 }
 
-details.card summary h2 {
-  display: inline;
-  margin-inline: 4px 8px;
+details.card summary::-webkit-details-marker {
+  display: none;
+}
+
+details.card summary .icon {
+  margin-left: auto;
+  color: var(--secondary-text);
+  rotate: 90deg;
+}
+
+details.card[open] summary .icon {
+  rotate: -90deg;
 }
 
 details.card[open] summary {

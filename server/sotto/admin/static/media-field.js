@@ -1,10 +1,11 @@
 // Uploads a file as soon as it is chosen, and keeps the resulting asset's id in the form.
 
+import { refreshCsrfToken } from './session.js';
+
 const HTTP_CREATED = 201;
 // With these statuses, the response is a sentence for the editor.
 const REFUSAL_STATUSES = [422, 507];
-const FAILURE_MESSAGE =
-  'The upload failed. Check your connection and that you are still signed in, then try again.';
+const FAILURE_MESSAGE = 'The upload failed. Check your connection, then try again.';
 
 function initializeMediaField(field) {
   const assetInput = field.querySelector('input[type="hidden"]');
@@ -40,7 +41,8 @@ function initializeMediaField(field) {
     }
   }
 
-  function uploadFile(file) {
+  async function uploadFile(file) {
+    if (!(await refreshCsrfToken())) return;
     activeRequest?.abort();
     if (file.size > Number(field.dataset.maxBytes)) {
       showStatus(field.dataset.tooLargeMessage, true);
@@ -81,6 +83,7 @@ function initializeMediaField(field) {
     fileInput.focus();
   });
   field.addEventListener('submitblocked', () => {
+    field.scrollIntoView({ block: 'center' });
     showStatus('This file is not ready yet. Wait for it, then save.', true);
   });
   dropZone.addEventListener('dragover', (event) => {

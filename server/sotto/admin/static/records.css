@@ -15,6 +15,10 @@
   border-radius: 999px;
 }
 
+.search-form ::-webkit-search-cancel-button {
+  filter: grayscale(1);
+}
+
 .thumbnail {
   display: grid;
   flex: none;
@@ -40,7 +44,16 @@
 }
 
 .record-table td:first-child {
-  width: 46%;
+  width: 42%;
+}
+
+/* With at most two other columns. */
+.record-table td:first-child:nth-last-child(-n + 3) {
+  width: 62%;
+}
+
+.record-table .status {
+  width: 1%;
 }
 
 .record-table td.detail {
@@ -67,8 +80,18 @@
   inset: 0;
 }
 
-.row-actions {
+.action-table td:last-child {
+  width: 1%;
   text-align: right;
+  white-space: nowrap;
+}
+
+.action-table td:last-child .cluster {
+  flex-wrap: nowrap;
+}
+
+.action-table strong {
+  font-weight: 500;
 }
 
 .link-list {
@@ -144,7 +167,7 @@
   }
 
   .record-table td:first-child {
-    width: 58%;
+    width: 50%;
   }
 
   .record-table .detail ~ .detail {

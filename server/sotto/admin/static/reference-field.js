@@ -15,7 +15,8 @@ function initializeReferenceField(field) {
 
   async function loadOptions() {
     const searchText = searchInput.value;
-    const url = `${field.dataset.optionsUrl}?${new URLSearchParams({ q: searchText })}`;
+    const url = new URL(field.dataset.optionsUrl, location.origin);
+    url.searchParams.set('q', searchText);
     const html = await fetch(url, { redirect: 'error' })
       .then((response) => (response.ok ? response.text() : FAILURE_MESSAGE))
       .catch(() => FAILURE_MESSAGE);

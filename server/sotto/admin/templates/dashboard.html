@@ -2,6 +2,7 @@
 {% from "web/macros.html" import render_empty_state, render_icon with context %}
 {% from "admin/macros.html" import render_link_list with context %}
 
+{% block page_assets %}<link rel="stylesheet" href="{{ static_url }}/dashboard.css">{% endblock %}
 {% block title %}Dashboard{% endblock %}
 
 {% block content %}

@@ -2,11 +2,11 @@
 {% from "web/macros.html" import render_csrf_input, render_icon, render_notice with context %}
 
 {% block head %}
-{% for name in ["layout", "records", "dashboard", "editors", "pin-picker"] %}
+{% for name in ["layout", "records"] %}
 <link rel="stylesheet" href="{{ static_url }}/{{ name }}.css">
 {% endfor %}
 <script type="module" src="{{ static_url }}/forms.js"></script>
-{% block scripts %}{% endblock %}
+{% block page_assets %}{% endblock %}
 {% endblock %}
 
 {% block body %}
@@ -40,15 +40,18 @@
   </form>
 </div>
 <main id="main" class="workspace stack">
+  {% block header %}
   <header class="page-header">
     <div>
       {% block breadcrumb %}{% endblock %}
-      <h1>{% block heading %}{{ self.title() }}{% endblock %}</h1>
+      <h1>{{ self.title() }}</h1>
       <p class="muted">{% block description %}{% endblock %}</p>
     </div>
     <div class="cluster">{% block actions %}{% endblock %}</div>
   </header>
+  {% endblock %}
   {% if flash %}{{ render_notice(flash.text, flash.category) }}{% endif %}
   {% block content %}{% endblock %}
 </main>
+{% include "admin/session_dialogs.html" %}
 {% endblock %}

@@ -68,11 +68,17 @@
 {% endif %}
 {% endmacro %}
 
-{% macro render_status_badge(is_published, is_incomplete=false) %}
-{% if not is_published %}<span class="badge">Draft</span>
-{% elif is_incomplete %}<span class="badge warning">Incomplete</span>
-{% else %}<span class="badge success">Published</span>
-{% endif %}
+{# The content of a .record-link. #}
+{% macro render_record_summary(title, subtitle, image, icon_name) %}
+{{ render_thumbnail(image, icon_name) }}
+<span>
+  <strong class="truncated">{{ title }}</strong>
+  <span class="hint truncated">{{ subtitle }}</span>
+</span>
+{% endmacro %}
+
+{% macro render_status_badge(status) %}
+<span class="badge {{ status.category }}">{{ status.label }}</span>
 {% endmacro %}
 
 {% macro render_link_list(links) %}
@@ -87,6 +93,23 @@
   </li>
   {% endfor %}
 </ul>
+{% endmacro %}
+
+{# A table whose last column holds each row's buttons. The call block gives one item's cells. #}
+{% macro render_action_table(headings, items) %}
+<div class="card flush">
+  <table class="action-table">
+    <thead>
+      <tr>
+        {% for heading in headings %}<th>{{ heading }}</th>{% endfor %}
+        <th><span class="visually-hidden">Actions</span></th>
+      </tr>
+    </thead>
+    <tbody>
+      {% for item in items %}<tr>{{ caller(item) }}</tr>{% endfor %}
+    </tbody>
+  </table>
+</div>
 {% endmacro %}
 
 {% macro render_no_matches(list_url, message="Try other words, or look through the whole list.") %}

@@ -139,3 +139,13 @@ tbody tr {
   font-weight: 700;
   line-height: 1.15;
 }
+
+dialog.card {
+  max-width: min(460px, 100vw - 32px);
+  padding: 28px;
+  color: inherit;
+}
+
+dialog::backdrop {
+  background: rgb(12 10 9 / 60%);
+}

@@ -39,6 +39,11 @@
   filter: brightness(1.05);
 }
 
+.button.secondary {
+  color: var(--secondary-text);
+  font-weight: 400;
+}
+
 .button.danger {
   color: var(--error);
 }
@@ -110,12 +115,21 @@ select {
   text-overflow: ellipsis;
 }
 
+/* It grows with its text, so that a long transcript needs little scrolling. */
 textarea {
+  min-height: calc(5lh + 20px);
+  max-height: 70vh;
   resize: vertical;
+  field-sizing: content;
+}
+
+textarea[rows='2'] {
+  min-height: calc(2lh + 20px);
 }
 
 [aria-invalid='true'] {
   border-color: var(--error);
+  outline-color: var(--error);
   box-shadow: 0 0 0 1px var(--error);
 }
 
@@ -140,6 +154,11 @@ textarea {
   font-size: 1rem;
   font-weight: 400;
   cursor: pointer;
+}
+
+.choice:has(:disabled) {
+  color: var(--secondary-text);
+  cursor: default;
 }
 
 [type='checkbox'],

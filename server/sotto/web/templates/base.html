@@ -17,12 +17,10 @@
   <main class="centered-page">
     <a class="brand" href="{{ request.scope.root_path }}/">
       <img src="{{ static_url }}/logo.svg" alt="" width="40" height="40">
-      {% block brand %}Sotto{% endblock %}
+      Sotto
     </a>
     <div class="card stack">
-      {% block flash %}
       {% if flash %}{{ render_notice(flash.text, flash.category) }}{% endif %}
-      {% endblock %}
       {% block content %}{% endblock %}
     </div>
     {% block footer %}{% endblock %}

@@ -48,10 +48,10 @@
 {% endmacro %}
 
 {# A call block adds the next action. #}
-{% macro render_empty_state(icon_name, heading, text) %}
+{% macro render_empty_state(icon_name, heading, text, heading_level=2) %}
 <div class="empty-state">
   {{ render_icon(icon_name) }}
-  <h2>{{ heading }}</h2>
+  <h{{ heading_level }}>{{ heading }}</h{{ heading_level }}>
   <p class="muted">{{ text }}</p>
   {% if caller is defined %}{{ caller() }}{% endif %}
 </div>

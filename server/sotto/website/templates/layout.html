@@ -3,7 +3,7 @@
 {% block head %}<link rel="stylesheet" href="{{ static_url }}/account.css">{% endblock %}
 {% block content %}
 <div class="stack tight">
-  <h1>{% block heading %}{{ self.title() }}{% endblock %}</h1>
+  <h1>{{ self.title() }}</h1>
   <p class="muted">{% block introduction %}{% endblock %}</p>
 </div>
 {% block page %}{% endblock %}

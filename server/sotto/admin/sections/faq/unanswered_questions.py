@@ -13,7 +13,6 @@ from sotto.admin.sections.faq.entries import FaqResource
 from sotto.assistant.models import FaqEntry, UnansweredQuestion
 from sotto.assistant.unanswered_questions import RETENTION_PERIOD, select_retained_questions
 from sotto.web.rendering import redirect_to, set_flash
-from sotto.wording import format_count
 
 URL = "/admin/unanswered-questions"
 ICON = "help-circle"
@@ -55,13 +54,13 @@ def convert_question(context: WriteContextDependency, question_id: str) -> Respo
 def dismiss_question(context: ContextDependency, question_id: str) -> Response:
     context.session.execute(delete(UnansweredQuestion).filter_by(id=question_id))
     set_flash(context.request, "The question is dismissed.")
-    return redirect_to(URL)
+    return redirect_to(f"{URL}?{context.request.url.query}")
 
 
 def list_attention_items(context: RequestContext) -> list[AttentionItem]:
     statement = select_retained_questions()
     links = [
-        Link(question.text, URL, f"Asked {format_count(question.ask_count, 'time')}")
+        Link(question.text, URL, _describe_ask_count(question.ask_count))
         for question in context.session.scalars(statement.limit(MAX_ATTENTION_LINKS))
     ]
     return [
@@ -69,3 +68,7 @@ def list_attention_items(context: RequestContext) -> list[AttentionItem]:
             "Unanswered questions", ICON, count_rows(context.session, statement), URL, links
         )
     ]
+
+
+def _describe_ask_count(ask_count: int) -> str:
+    return "Asked once" if ask_count == 1 else f"Asked {ask_count:,} times"

@@ -73,8 +73,7 @@ def upload_file(
 
 @router.get("/{upload_id}")
 def show_columns_page(context: ContextDependency, upload_id: str) -> Response:
-    pending = _find_pending_import(context, upload_id)
-    return _render_columns_page(context, pending) if pending else _redirect_to_start(context)
+    return _render_columns_page(context, _find_pending_import(context, upload_id))
 
 
 @router.get("/{upload_id}/preview")
@@ -82,9 +81,7 @@ def show_preview(
     context: ContextDependency, upload_id: str, query: ListQueryDependency
 ) -> Response:
     pending = _find_pending_import(context, upload_id)
-    if pending is None:
-        return _redirect_to_start(context)
-    if not pending.form.validate():
+    if pending is None or not pending.form.validate():
         return _render_columns_page(context, pending)
     options = read_options(pending.importer, pending.form)
     plan = plan_import(context.session, pending.importer, pending.table, options)
@@ -110,9 +107,7 @@ def apply_import(
     context: WriteContextDependency, upload_id: str, form_text: FormDependency
 ) -> Response:
     pending = _find_pending_import(context, upload_id)
-    if pending is None:
-        return _redirect_to_start(context)
-    if not pending.form.validate():
+    if pending is None or not pending.form.validate():
         return _render_columns_page(context, pending)
     options = read_options(pending.importer, pending.form)
     plan = plan_import(context.session, pending.importer, pending.table, options, for_update=True)
@@ -146,12 +141,6 @@ def _find_pending_import(context: RequestContext, upload_id: str) -> PendingImpo
     return PendingImport(upload, importer, table, form)
 
 
-def _redirect_to_start(context: RequestContext) -> Response:
-    message = "That import is already finished, was cancelled, or is more than a day old."
-    set_flash(context.request, message, "warning")
-    return redirect_to(IMPORTS_URL)
-
-
 def _render_upload_page(context: RequestContext, errors: dict[str, str]) -> Response:
     return context.render_page(
         "admin/imports/upload.html",
@@ -160,7 +149,12 @@ def _render_upload_page(context: RequestContext, errors: dict[str, str]) -> Resp
     )
 
 
-def _render_columns_page(context: RequestContext, pending: PendingImport) -> Response:
+def _render_columns_page(context: RequestContext, pending: PendingImport | None) -> Response:
+    """Without `pending`, return to the first step."""
+    if pending is None:
+        message = "That import is already finished, was cancelled, or is more than a day old."
+        set_flash(context.request, message, "warning")
+        return redirect_to(IMPORTS_URL)
     return context.render_page(
         "admin/imports/columns.html",
         {"pending": pending, "column_names": list_column_names(pending.table)},

@@ -22,11 +22,10 @@
   <p class="artwork-code">{{ record.qr_code }}</p>
   {{ render_label_link("artwork", record, "Print label") }}
 </section>
-{% set stops = resource.list_usages(context, record) %}
-{% if stops %}
+{% if form.stop_links %}
 <section class="card stack tight">
   <h2>Tour stops</h2>
-  {{ render_link_list(stops) }}
+  {{ render_link_list(form.stop_links) }}
 </section>
 {% endif %}
 {% endblock %}

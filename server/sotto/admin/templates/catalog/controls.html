@@ -18,7 +18,7 @@
           <input class="visually-hidden" type="file" accept="{{ field.rule.accepted_extensions }}"
             aria-describedby="{{ field.id }}-messages" {% if field.errors %}aria-invalid="true"{% endif %}>
         </label>
-        <button type="button" class="button quiet danger" data-remove>Remove</button>
+        <button type="button" class="button quiet danger" data-remove {% if field.flags.required %}hidden{% endif %}>Remove</button>
       </div>
       <p class="hint">Or drop it here. {{ field.rule.format_names }}, up to {{ "{:,}".format(field.rule.max_megabytes) }} MB.</p>
       <progress aria-label="Upload progress" hidden></progress>
@@ -37,7 +37,7 @@
 {% endmacro %}
 
 {% macro render_reference_field(field, icon_name) %}
-<fieldset class="field reference-field" data-options-url="{{ field.resource_url }}/options">
+<fieldset class="field reference-field" data-options-url="{{ field.options_url }}">
   <legend>{{ field.label.text }}</legend>
   <input type="hidden" name="{{ field.name }}" value="{{ field.data.id if field.data }}">
   <div class="reference-choice" {% if not field.data %}hidden{% endif %}>

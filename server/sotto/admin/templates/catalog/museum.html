@@ -15,7 +15,7 @@
 <section class="card stack">
   <div class="stack tight">
     <h2>Opening hours</h2>
-    <p class="hint">In museum time. Leave both times empty on a day that you are closed.</p>
+    <p class="hint">In museum time. Leave both times empty on a day that you are closed. A closing time before the opening time is after midnight.</p>
   </div>
   <div class="stack tight hours-rows">
     {% for day in form.weekly_hours %}

@@ -18,7 +18,7 @@
 
 {% set quiz = form.quiz_question.form %}
 <details class="card" {% if tour_category == "kids" or quiz.prompt.data or quiz.errors %}open{% endif %}>
-  <summary><h2>Question for kids</h2> <span class="hint">Used in kids tours</span></summary>
+  <summary><h2>Question for kids</h2> <span class="hint">Used in kids tours</span> {{ render_icon("chevron-forward") }}</summary>
   <div class="stack">
     {{ render_field(quiz.prompt) }}
     <div class="stack tight">
@@ -37,7 +37,7 @@
 
 {% set has_history = form.timeline_year.data or form.timeline_year.errors or form.historic_image.data %}
 <details class="card" {% if tour_category == "building" or has_history or form.historic_image.errors or form.historic_image_alt_text.errors %}open{% endif %}>
-  <summary><h2>Then and now</h2> <span class="hint">Used in building history tours</span></summary>
+  <summary><h2>Then and now</h2> <span class="hint">Used in building history tours</span> {{ render_icon("chevron-forward") }}</summary>
   <div class="stack">
     {{ render_field(form.timeline_year) }}
     {{ render_media_field(form.historic_image) }}

@@ -1,6 +1,6 @@
 {% extends "admin/catalog/form.html" %}
 {% from "web/macros.html" import render_field, render_icon with context %}
-{% from "admin/macros.html" import render_status_badge, render_thumbnail with context %}
+{% from "admin/macros.html" import render_record_summary with context %}
 {% from "admin/catalog/controls.html" import render_label_link, render_picture_card, render_reference_field with context %}
 
 {% block fields %}
@@ -25,15 +25,10 @@
       <input type="hidden" name="stops" value="{{ stop.id }}">
       {{ render_icon("reorder-two") }}
       <a class="record-link" href="/admin/stops/{{ stop.id }}" draggable="false">
-        {{ render_thumbnail(row.image, "play-circle") }}
-        <span>
-          <strong class="truncated">{{ stop.title }}</strong>
-          <span class="hint truncated">
-            Stop {{ stop.label_number }} · {{ row.cells[0] }}{{ " · No pin" if not stop.pin_id }}{{ " · No transcript" if not stop.transcript }}
-          </span>
-        </span>
+        {% set details = ["Stop " ~ stop.label_number, row.cells[0], not stop.pin_id and "No pin", not stop.transcript and "No transcript"] %}
+        {{ render_record_summary(stop.title, details | select | join(" · "), row.image, "play-circle") }}
       </a>
-      {% if not stop.is_published %}{{ render_status_badge(false) }}{% endif %}
+      {% if not stop.is_published %}<span class="badge">Draft</span>{% endif %}
       <button type="button" class="button quiet" data-direction="up" aria-label="Move up: {{ stop.title }}">{{ render_icon("arrow-up") }}</button>
       <button type="button" class="button quiet" data-direction="down" aria-label="Move down: {{ stop.title }}">{{ render_icon("arrow-down") }}</button>
     </li>

@@ -1,11 +1,9 @@
 {% extends "admin/layout.html" %}
 {% from "web/macros.html" import render_empty_state with context %}
-{% from "admin/macros.html" import render_no_matches, render_pagination, render_post_button, render_search_form with context %}
+{% from "admin/macros.html" import render_action_table, render_no_matches, render_pagination, render_post_button, render_search_form with context %}
 
 {% block title %}Unanswered questions{% endblock %}
 {% block description %}What the assistant could not answer, most asked first. Questions are kept for {{ retention_day_count }} days, with no record of who asked.{% endblock %}
-
-{% block head %}{{ super() }}<link rel="stylesheet" href="{{ static_url }}/faq.css">{% endblock %}
 
 {% block content %}
 {% if page.items or is_narrowed %}
@@ -13,30 +11,19 @@
 {% endif %}
 
 {% if page.items %}
-<div class="card flush">
-  <table>
-    <thead>
-      <tr><th>Question</th><th>Times asked</th><th><span class="visually-hidden">Actions</span></th></tr>
-    </thead>
-    <tbody>
-      {% for question in page.items %}
-      <tr>
-        <td>
-          <strong class="user-text">{{ question.text }}</strong>
-          <p class="hint">Last asked {{ format_date(question.last_asked_on) }}</p>
-        </td>
-        <td>{{ "{:,}".format(question.ask_count) }}</td>
-        <td class="row-actions">
-          <div class="question-actions">
-            {{ render_post_button("Add to FAQ", url ~ "/" ~ question.id ~ "/convert") }}
-            {{ render_post_button("Dismiss", url ~ "/" ~ question.id ~ "/delete", "quiet") }}
-          </div>
-        </td>
-      </tr>
-      {% endfor %}
-    </tbody>
-  </table>
-</div>
+{% call(question) render_action_table(["Question", "Times asked"], page.items) %}
+<td>
+  <strong class="user-text">{{ question.text }}</strong>
+  <p class="hint">Last asked {{ format_date(question.last_asked_on) }}</p>
+</td>
+<td>{{ "{:,}".format(question.ask_count) }}</td>
+<td>
+  <div class="cluster">
+    {{ render_post_button("Add to FAQ", url ~ "/" ~ question.id ~ "/convert") }}
+    {{ render_post_button("Dismiss", url ~ "/" ~ question.id ~ "/delete?" ~ request.url.query, "quiet") }}
+  </div>
+</td>
+{% endcall %}
 {{ render_pagination(page) }}
 {% elif is_narrowed %}
 {{ render_no_matches(url) }}

@@ -3,7 +3,7 @@
 {% from "web/macros.html" import render_icon with context %}
 {% from "admin/macros.html" import render_post_button with context %}
 
-{% block scripts %}
+{% block page_assets %}
 <link rel="stylesheet" href="{{ static_url }}/imports.css">
 <script type="module" src="{{ static_url }}/imports.js"></script>
 {% endblock %}

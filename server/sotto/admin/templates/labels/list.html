@@ -1,8 +1,7 @@
 {% extends "admin/layout.html" %}
 {% from "web/macros.html" import render_empty_state, render_icon, render_notice with context %}
-{% from "admin/macros.html" import render_filter_tabs, render_no_matches, render_pagination, render_search_form, render_thumbnail with context %}
+{% from "admin/macros.html" import render_action_table, render_filter_tabs, render_no_matches, render_pagination, render_record_summary, render_search_form with context %}
 
-{% block scripts %}<link rel="stylesheet" href="{{ static_url }}/labels.css">{% endblock %}
 {% block title %}Labels{% endblock %}
 {% block description %}Print the labels that visitors scan in the galleries, with QR code, typed code and stop number.{% endblock %}
 
@@ -14,41 +13,23 @@
 </div>
 
 {% if label_sets %}
-<div class="card flush">
-  <table>
-    <thead>
-      <tr>
-        <th>Published {{ subject }}</th>
-        {% if subject == "artwork" %}<th>Code</th>{% endif %}
-        <th><span class="visually-hidden">Labels</span></th>
-      </tr>
-    </thead>
-    <tbody>
-      {% for label_set in label_sets %}
-      {% set record = label_set.record %}
-      <tr>
-        <td>
-          <div class="label-subject">
-            {{ render_thumbnail(record.image, icon_name) }}
-            <span>
-              <strong class="truncated">{{ record.title }}</strong>
-              <span class="hint truncated">{{ label_set.description }}</span>
-            </span>
-          </div>
-        </td>
-        {% if subject == "artwork" %}<td><span class="badge">{{ record.qr_code }}</span></td>{% endif %}
-        <td class="row-actions">
-          {% if label_set.is_printable %}
-          <a class="button" href="/admin/labels/{{ subject }}/{{ record.id | urlencode }}.pdf">
-            {{ render_icon("download") }} PDF<span class="visually-hidden"> of {{ record.title }}</span>
-          </a>
-          {% endif %}
-        </td>
-      </tr>
-      {% endfor %}
-    </tbody>
-  </table>
-</div>
+{% set headings = ["Published " ~ subject] + (["Code"] if subject == "artwork" else []) %}
+{% call(label_set) render_action_table(headings, label_sets) %}
+{% set record = label_set.record %}
+<td>
+  <div class="record-link">
+    {{ render_record_summary(record.title, label_set.description, record.image, icon_name) }}
+  </div>
+</td>
+{% if subject == "artwork" %}<td><span class="badge">{{ record.qr_code }}</span></td>{% endif %}
+<td>
+  {% if label_set.is_printable %}
+  <a class="button" href="/admin/labels/{{ subject }}/{{ record.id | urlencode }}.pdf">
+    {{ render_icon("download") }} PDF<span class="visually-hidden"> of {{ record.title }}</span>
+  </a>
+  {% endif %}
+</td>
+{% endcall %}
 {{ render_pagination(page) }}
 {% elif search_text %}
 {{ render_no_matches("?filter=" ~ subject, "Try other words. Drafts are not listed, because they have no labels.") }}

@@ -1,12 +1,12 @@
 {% extends "admin/layout.html" %}
 {% from "web/macros.html" import render_empty_state, render_icon with context %}
-{% from "admin/macros.html" import render_filter_tabs, render_pagination, render_post_button, render_search_form with context %}
+{% from "admin/macros.html" import render_filter_tabs, render_no_matches, render_pagination, render_post_button, render_search_form with context %}
 
 {% macro render_action(label, path, style="", confirmation=none) %}
 {{ render_post_button(label, "/admin/comments/" ~ path ~ "?" ~ request.url.query, style, confirmation) }}
 {% endmacro %}
 
-{% block scripts %}<link rel="stylesheet" href="{{ static_url }}/moderation.css">{% endblock %}
+{% block page_assets %}<link rel="stylesheet" href="{{ static_url }}/moderation.css">{% endblock %}
 {% block title %}Comments{% endblock %}
 {% block description %}Reported comments come first. Only its author can see a hidden comment.{% endblock %}
 {% block actions %}
@@ -41,7 +41,7 @@
     </div>
     <div class="cluster">
       {% if comment.author and comment.author.can_comment %}
-      {{ render_action("Stop from commenting", "stopped/" ~ comment.user_id, "quiet", "Stop " ~ comment.display_name ~ " from commenting on any artwork?") }}
+      {{ render_action("Stop from commenting", "stopped/" ~ comment.user_id, "quiet secondary", "Stop " ~ comment.display_name ~ " from commenting on any artwork?") }}
       {% endif %}
       {% if reports %}{{ render_action("Dismiss reports", comment.id ~ "/dismiss-reports") }}{% endif %}
       {% if comment.status == "hidden" %}
@@ -54,13 +54,11 @@
   {% endfor %}
 </div>
 {{ render_pagination(page) }}
+{% elif query.q %}
+{{ render_no_matches("/admin/comments", "Try other words, or look through all comments.") }}
 {% else %}
 <div class="card">
-  {% if query.q %}
-  {% call render_empty_state("search", "Nothing matches", "Try other words, or look through all comments.") %}
-  <a class="button" href="/admin/comments">Show all</a>
-  {% endcall %}
-  {% elif filter_name == "reported" %}
+  {% if filter_name == "reported" %}
   {{ render_empty_state("checkmark-circle", "Nothing to review", "Comments that visitors report will be listed here.") }}
   {% elif filter_name == "hidden" %}
   {{ render_empty_state("eye-off", "No hidden comments", "Comments that you hide can be restored from here.") }}

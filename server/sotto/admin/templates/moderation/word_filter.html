@@ -1,6 +1,6 @@
 {% extends "admin/layout.html" %}
 {% from "web/macros.html" import render_csrf_input, render_empty_state, render_field with context %}
-{% from "admin/macros.html" import render_breadcrumb, render_pagination, render_post_button, render_search_form with context %}
+{% from "admin/macros.html" import render_action_table, render_breadcrumb, render_no_matches, render_pagination, render_post_button, render_search_form with context %}
 
 {% block title %}Word filter{% endblock %}
 {% block breadcrumb %}{{ render_breadcrumb("Comments", "/admin/comments") }}{% endblock %}
@@ -8,7 +8,8 @@
 
 {% block content %}
 <div class="columns">
-  <form class="card stack" method="post" action="/admin/comments/word-filter" novalidate>
+  <form class="card stack" method="post" action="/admin/comments/word-filter" novalidate
+    data-unsaved="{{ (request.method == 'POST') | lower }}">
     {{ render_csrf_input() }}
     {{ render_field(form.words) }}
     <div><button class="button primary">Add to the filter</button></div>
@@ -16,24 +17,13 @@
   <div class="stack">
     {% if page.items or query.q %}{{ render_search_form("Search the filter") }}{% endif %}
     {% if page.items %}
-    <div class="card flush">
-      <table>
-        <thead>
-          <tr><th>Word or phrase</th><th><span class="visually-hidden">Actions</span></th></tr>
-        </thead>
-        <tbody>
-          {% for word in page.items %}
-          <tr>
-            <td class="user-text">{{ word.text }}</td>
-            <td class="row-actions">{{ render_post_button("Remove", "/admin/comments/word-filter/" ~ word.id ~ "/delete?" ~ request.url.query, "quiet danger") }}</td>
-          </tr>
-          {% endfor %}
-        </tbody>
-      </table>
-    </div>
+    {% call(word) render_action_table(["Word or phrase"], page.items) %}
+    <td class="user-text">{{ word.text }}</td>
+    <td>{{ render_post_button("Remove", "/admin/comments/word-filter/" ~ word.id ~ "/delete?" ~ request.url.query, "quiet danger") }}</td>
+    {% endcall %}
     {{ render_pagination(page) }}
     {% elif query.q %}
-    <div class="card">{{ render_empty_state("search", "Nothing matches", "That word is not in the filter.") }}</div>
+    {{ render_no_matches("/admin/comments/word-filter", "That word is not in the filter.") }}
     {% else %}
     <div class="card">{{ render_empty_state("funnel", "No filtered words", "Add the words that visitors may not use.") }}</div>
     {% endif %}

@@ -49,7 +49,8 @@
       <div class="stack tight">
         <div class="cluster spread">
           <h2>Status</h2>
-          {% if resource.is_publishable %}{{ render_status_badge(is_published, missing) }}{% endif %}
+          {% set status = none if is_new else resource.describe_status(context, record) %}
+          {% if status %}{{ render_status_badge(status) }}{% endif %}
         </div>
         <p class="hint">
           {% if not resource.is_publishable or is_published %}Saved changes go straight to visitors.

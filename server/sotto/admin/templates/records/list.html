@@ -1,6 +1,6 @@
 {% extends "admin/layout.html" %}
 {% from "web/macros.html" import render_empty_state, render_icon with context %}
-{% from "admin/macros.html" import render_filter_tabs, render_no_matches, render_pagination, render_search_form, render_status_badge, render_thumbnail with context %}
+{% from "admin/macros.html" import render_filter_tabs, render_no_matches, render_pagination, render_record_summary, render_search_form, render_status_badge with context %}
 
 {% block title %}{{ resource.plural_name }}{% endblock %}
 {% block description %}{{ resource.description }}{% endblock %}
@@ -27,7 +27,7 @@
       <tr>
         <th>{{ resource.singular_name[0] | upper }}{{ resource.singular_name[1:] }}</th>
         {% for heading in resource.column_headings %}<th class="detail">{{ heading }}</th>{% endfor %}
-        {% if resource.is_publishable %}<th>Status</th>{% endif %}
+        {% if resource.describe_status(context, page.items[0]) %}<th class="status">Status</th>{% endif %}
       </tr>
     </thead>
     <tbody>
@@ -36,17 +36,12 @@
       <tr>
         <td>
           <a class="record-link" href="{{ resource.get_record_url(record) }}">
-            {{ render_thumbnail(row.image, resource.icon) }}
-            <span>
-              <strong class="truncated">{{ resource.get_title(record) }}</strong>
-              <span class="hint truncated">{{ row.subtitle }}</span>
-            </span>
+            {{ render_record_summary(resource.get_title(record), row.subtitle, row.image, resource.icon) }}
           </a>
         </td>
         {% for cell in row.cells %}<td class="detail"><span class="truncated">{{ cell }}</span></td>{% endfor %}
-        {% if resource.is_publishable %}
-        <td>{{ render_status_badge(record.is_published, resource.list_missing(record)) }}</td>
-        {% endif %}
+        {% set status = resource.describe_status(context, record) %}
+        {% if status %}<td>{{ render_status_badge(status) }}</td>{% endif %}
       </tr>
       {% endfor %}
     </tbody>

@@ -1,12 +1,9 @@
-{% from "admin/macros.html" import render_thumbnail with context %}
+{% from "admin/macros.html" import render_record_summary with context %}
 {% for record in page.items %}
 {% set row = resource.describe_row(context, record) %}
 <button type="button" class="record-link" value="{{ record.id | default }}">
-  {{ render_thumbnail(row.image, resource.icon) }}
-  <span>
-    <strong class="truncated">{{ resource.get_title(record) }}</strong>
-    <span class="hint truncated">{{ row.subtitle }}</span>
-  </span>
+  {{ render_record_summary(resource.get_title(record), row.subtitle, row.image, resource.icon) }}
+  {% if resource.is_publishable and not record.is_published %}<span class="badge">Draft</span>{% endif %}
 </button>
 {% else %}
 <p class="hint">Nothing matches. Try other words.</p>
