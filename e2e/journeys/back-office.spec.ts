@@ -17,7 +17,7 @@ async function uploadFile(page: Page, fieldName: string, samplePath: string): Pr
 
 async function pressButton(page: Page, name: string, expectedMessage: string): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
-  await expect(page.getByText(expectedMessage)).toBeVisible();
+  await expect(page.getByText(expectedMessage, { exact: true })).toBeVisible();
 }
 
 async function publishStop(
@@ -47,7 +47,11 @@ test('staff build and publish a tour from uploaded files, and the app plays it',
   await staffPage.goto(`${ADMIN_URL}/tours/new`);
   await staffPage.getByLabel('Title').fill(title);
   await uploadFile(staffPage, 'Cover picture', 'images/museum-at-dusk.webp');
-  await pressButton(staffPage, 'Publish', 'To be published, it needs a published stop.');
+  await pressButton(
+    staffPage,
+    'Publish',
+    'Saved as a draft. To be published, it needs a published stop.',
+  );
 
   await staffPage.getByRole('link', { name: 'Add stop' }).click();
   await publishStop(staffPage, 'The last lamp', 'audio/101.m4a', 0.25);
@@ -92,7 +96,11 @@ test('a chosen record and an upload survive a refused form', async ({ staffPage 
   await staffPage.getByRole('button', { name: /^Harbour Stories/ }).click();
   await uploadFile(staffPage, 'Picture', 'images/paper-birds.webp');
 
-  await pressButton(staffPage, 'Save draft', 'Nothing was saved.');
+  await pressButton(
+    staffPage,
+    'Save draft',
+    'Nothing was saved. Correct the marked fields, then save again.',
+  );
 
   await expect(staffPage.getByRole('group', { name: 'Exhibition' })).toContainText(
     'Harbour Stories',
@@ -129,8 +137,7 @@ test('text typed before the session ended is saved after signing in again', asyn
   await expect(signInPage.getByText('Close this tab.')).toBeVisible();
   await signInPage.close();
   await staffPage.getByRole('button', { name: 'Back to my work' }).click();
-  await staffPage.getByRole('button', { name: 'Save draft' }).click();
-  await expect(staffPage.getByText('Saved.', { exact: true })).toBeVisible();
+  await pressButton(staffPage, 'Save draft', 'Saved.');
 
   await staffPage.reload();
   await expect(staffPage.getByLabel('Text')).toHaveValue(text);
