@@ -1,6 +1,9 @@
 """Creation and removal of development and test databases."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
 
 from sqlalchemy import make_url, text
 
@@ -21,6 +24,17 @@ def create_database(database_url: str) -> None:
 
 def drop_database(database_url: str) -> None:
     _execute_on_server(database_url, "DROP DATABASE IF EXISTS {name}")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Provide the URL of an empty database, and drop it afterwards."""
+    database_url = get_database_url(f"sotto_test_{uuid4().hex[:8]}")
+    create_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)
 
 
 def _execute_on_server(database_url: str, statement: str) -> None:

@@ -3,7 +3,6 @@
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
-from uuid import uuid4
 
 import typer
 
@@ -13,21 +12,17 @@ from dev.server.assistant_evaluation import (
     evaluate_file,
     load_sample_knowledge_base,
 )
-from dev.server.databases import create_database, drop_database, get_database_url
+from dev.server.databases import create_temporary_database
 from sotto.assistant.knowledge_base import KnowledgeBase
 from sotto.database import Database, migrate_database
 
 
 def build_knowledge_base() -> KnowledgeBase:
-    database_url = get_database_url(f"sotto_assistant_{uuid4().hex[:8]}")
-    create_database(database_url)
-    try:
+    with create_temporary_database() as database_url:
         database = Database(database_url)
         migrate_database(database.engine)
         with TemporaryDirectory() as media_directory, database.session_factory() as session:
             return load_sample_knowledge_base(session, Path(media_directory))
-    finally:
-        drop_database(database_url)
 
 
 def evaluate_assistant(

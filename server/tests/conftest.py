@@ -1,11 +1,9 @@
-from uuid import uuid4
-
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import text
 
-from dev.server.databases import create_database, drop_database, get_database_url
+from dev.server.databases import create_temporary_database
 from dev.server.settings import build_development_settings
 from sotto.app import create_app
 from sotto.assistant.factory import create_knowledge_service
@@ -21,13 +19,11 @@ hypothesis_settings.load_profile("seeded")
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = get_database_url(f"sotto_test_{uuid4().hex[:8]}")
-    create_database(url)
-    engine = Database(url).engine
-    migrate_database(engine)
-    engine.dispose()
-    yield url
-    drop_database(url)
+    with create_temporary_database() as url:
+        engine = Database(url).engine
+        migrate_database(engine)
+        engine.dispose()
+        yield url
 
 
 @pytest.fixture

@@ -1,9 +1,7 @@
-from uuid import uuid4
-
 import pytest
 from typer.testing import CliRunner
 
-from dev.server.databases import create_database, drop_database, get_database_url
+from dev.server.databases import create_temporary_database
 from sotto.cli import cli
 from sotto.settings import Settings
 
@@ -16,10 +14,8 @@ def run_command(*arguments, **environment):
 
 @pytest.fixture
 def empty_database_url():
-    url = get_database_url(f"sotto_test_{uuid4().hex[:8]}")
-    create_database(url)
-    yield url
-    drop_database(url)
+    with create_temporary_database() as url:
+        yield url
 
 
 @pytest.fixture

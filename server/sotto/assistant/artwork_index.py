@@ -2,6 +2,7 @@ from sqlalchemy.orm import Session
 
 from sotto.assistant.language.terms import extract_terms
 from sotto.assistant.language.vocabulary import Vocabulary
+from sotto.assistant.language.words import normalize_text
 from sotto.assistant.term_index import TermIndex
 from sotto.sync.artwork_changes import load_artwork_changes
 from sotto.sync.published_records import PublishedRecords
@@ -55,9 +56,8 @@ class ArtworkIndex:
 
 
 def _list_names(work: Artwork) -> set[str]:
-    return {
-        name.casefold() for name in (work.title, work.artist, *work.artist.split()[-1:]) if name
-    }
+    names = map(normalize_text, (work.title, work.artist, *work.artist.split()[-1:]))
+    return set(filter(None, names))
 
 
 def _join_texts(work: Artwork) -> str:

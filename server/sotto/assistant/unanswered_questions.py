@@ -8,7 +8,7 @@ from sqlalchemy import Select, delete, func, select
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.orm import Session
 
-from sotto.assistant.language.words import split_words
+from sotto.assistant.language.words import normalize_text
 from sotto.assistant.models import UnansweredQuestion
 from sotto.assistant.schemas import MAX_MESSAGE_LENGTH
 from sotto.orm import get_utc_now
@@ -26,7 +26,7 @@ def record_question(session: Session, message: str) -> None:
         return
     today = get_utc_now().date()
     upsert = insert(UnansweredQuestion).values(
-        id=sha256((" ".join(split_words(text)) or text).encode()).hexdigest(),
+        id=sha256((normalize_text(text) or text).encode()).hexdigest(),
         text=text[:MAX_MESSAGE_LENGTH],
         last_asked_on=today,
     )

@@ -13,7 +13,7 @@ def clock():
 
 
 @pytest.fixture
-def ask(client, clock):
+def ask_assistant(client, clock):
     """Post a message, and return the body of the successful response."""
 
     def post_message(message):

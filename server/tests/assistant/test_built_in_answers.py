@@ -40,8 +40,8 @@ def _save_floor(save):
     save(build_floor())
 
 
-def test_an_empty_museum_refers_to_the_information_desk(ask):
-    assert ask("When do you open?") == {"reply": REFERRAL}
+def test_an_empty_museum_refers_to_the_information_desk(ask_assistant):
+    assert ask_assistant("When do you open?") == {"reply": REFERRAL}
 
 
 @pytest.mark.parametrize(
@@ -56,46 +56,66 @@ def test_an_empty_museum_refers_to_the_information_desk(ask):
         ("open on 31 February", REFERRAL),
     ],
 )
-def test_hours_are_those_of_the_named_day(ask, save, message, expected_reply):
+def test_hours_are_those_of_the_named_day(ask_assistant, save, message, expected_reply):
     save(build_museum())
 
-    assert ask(message)["reply"] == expected_reply
+    assert ask_assistant(message)["reply"] == expected_reply
 
 
-def test_today_is_the_date_in_the_museums_time_zone(ask, save):
+def test_today_is_the_date_in_the_museums_time_zone(ask_assistant, save):
     save(build_museum(time_zone="Pacific/Kiritimati"))
 
-    assert ask("open today?")["reply"].startswith("Today, Thursday 11 March")
+    assert ask_assistant("open today?")["reply"].startswith("Today, Thursday 11 March")
 
 
 @pytest.mark.parametrize("message", ["stroller", "can i bring a pushchiar", "Prams OK?"])
-def test_an_faq_entry_matches_synonyms_and_typos(ask, save, message):
+def test_an_faq_entry_matches_synonyms_and_typos(ask_assistant, save, message):
     save(build_faq_entry())
 
-    assert ask(message)["reply"] == "Yes."
+    assert ask_assistant(message)["reply"] == "Yes."
 
 
-def test_an_faq_entry_matches_an_alternative_phrasing(ask, save):
+def test_an_faq_entry_matches_an_alternative_phrasing(ask_assistant, save):
     save(build_faq_entry(alternative_phrasings=["Baby wagons"]))
 
-    assert ask("is a baby wagon allowed")["reply"] == "Yes."
+    assert ask_assistant("is a baby wagon allowed")["reply"] == "Yes."
 
 
-def test_a_question_that_an_entry_covers_only_in_part_is_declined(ask, save):
+@pytest.mark.parametrize(
+    "message",
+    [
+        "Our flight from Oslo lands at dawn and the hotel is shut, can I bring a pushchair?",
+        "We fly in from Oslo and I was wondering whether I can bring a pushchair",
+        "We flew from Oslo with a pushchair. Can we bring it?",
+    ],
+)
+def test_an_faq_entry_matches_despite_a_preamble(ask_assistant, save, message):
     save(build_faq_entry())
 
-    assert ask("Who repairs pushchairs?")["reply"] == REFERRAL
+    assert ask_assistant(message)["reply"] == "Yes."
 
 
-def test_an_edit_is_reflected_at_once(ask, save):
+def test_a_topic_of_the_preamble_does_not_answer_another_question(ask_assistant, save):
+    save(build_faq_entry())
+
+    assert ask_assistant("We came with a pushchair, where is the zoo?")["reply"] == REFERRAL
+
+
+def test_a_question_that_an_entry_covers_only_in_part_is_declined(ask_assistant, save):
+    save(build_faq_entry())
+
+    assert ask_assistant("Who repairs pushchairs?")["reply"] == REFERRAL
+
+
+def test_an_edit_is_reflected_at_once(ask_assistant, save):
     entry = build_faq_entry()
     save(entry)
-    ask("pushchair")
+    ask_assistant("pushchair")
 
     entry.answer = "Not today."
     save()
 
-    assert ask("pushchair")["reply"] == "Not today."
+    assert ask_assistant("pushchair")["reply"] == "Not today."
 
 
 @pytest.mark.parametrize(
@@ -114,46 +134,54 @@ def test_an_edit_is_reflected_at_once(ask, save):
         lambda: build_artwork(artist="Blue Heron", exclusive=True),
     ],
 )
-def test_draft_ended_and_app_only_records_are_never_revealed(ask, save, build_record):
+def test_draft_ended_and_app_only_records_are_never_revealed(ask_assistant, save, build_record):
     save(build_record())
 
-    assert ask("Tell me about Blue Heron") == {"reply": REFERRAL}
+    assert ask_assistant("Tell me about Blue Heron") == {"reply": REFERRAL}
 
 
-def test_an_exhibition_disappears_at_midnight_without_an_edit(ask, save, clock):
+def test_an_exhibition_disappears_at_midnight_without_an_edit(ask_assistant, save, clock):
     save(build_exhibition(end_date=date(2027, 3, 10)))
-    assert "Floor 1" in ask("Harbour Stories")["reply"]
+    assert "Floor 1" in ask_assistant("Harbour Stories")["reply"]
 
     clock.shift(timedelta(days=1))
 
-    assert ask("Harbour Stories")["reply"] == REFERRAL
+    assert ask_assistant("Harbour Stories")["reply"] == REFERRAL
 
 
-def test_a_facility_reply_links_to_its_pin(ask, save):
+def test_a_facility_reply_links_to_its_pin(ask_assistant, save):
     save(build_pin(id="wc", category=PinCategory.FACILITY, facility_type=FacilityType.TOILET))
 
-    assert ask("restroom") == {
+    assert ask_assistant("restroom") == {
         "reply": "There are toilets on Floor 1, in Wing A.",
         "screenLinks": [{"screen": "pin", "id": "wc"}],
     }
 
 
-def test_artwork_titles_do_not_displace_an_faq_entry(ask, save):
+def test_artwork_titles_do_not_displace_an_faq_entry(ask_assistant, save):
     save(build_faq_entry(), *(build_artwork(title=f"Pushchair {number}") for number in range(200)))
 
-    assert ask("pushchair")["reply"] == "Yes."
+    assert ask_assistant("pushchair")["reply"] == "Yes."
 
 
-def test_a_stored_artwork_does_not_answer_a_question_about_facilities(ask, save):
+def test_a_stored_artwork_does_not_answer_a_question_about_facilities(ask_assistant, save):
     save(build_artwork(title="Swimming Pool"))
 
-    assert ask("Is there a swimming pool?")["reply"] == REFERRAL
+    assert ask_assistant("Is there a swimming pool?")["reply"] == REFERRAL
 
 
-def test_the_artist_picks_one_of_many_untitled_works(ask, save):
+def test_titles_that_differ_only_in_punctuation_are_listed_together(ask_assistant, save):
+    save(build_artwork(title="Flowers"), build_artwork(title="(Flowers)"))
+
+    assert ask_assistant("Who painted Flowers?")["reply"].startswith("I found 2 works")
+
+
+def test_the_artist_picks_one_of_many_untitled_works(ask_assistant, save):
     save(
         *(build_artwork(title="Untitled", artist=f"Painter {number}") for number in range(50)),
         build_artwork(id="expected", title="Untitled", artist="Maud Ferriby"),
     )
 
-    assert ask("Untitled by Ferriby")["screenLinks"] == [{"screen": "artwork", "id": "expected"}]
+    assert ask_assistant("Untitled by Ferriby")["screenLinks"] == [
+        {"screen": "artwork", "id": "expected"}
+    ]

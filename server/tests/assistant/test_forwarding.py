@@ -11,7 +11,7 @@ SERVICE_URL = "https://knowledge.example.com/ask"
 
 
 @pytest.fixture
-def forward(app, client):
+def forward_message(app, client):
     """Post a message while the mock transport's `handler` acts as the museum's service."""
 
     def post_message(handler, **options):
@@ -30,22 +30,22 @@ def test_the_url_setting_selects_forwarding(settings):
     assert isinstance(create_knowledge_service(settings), ForwardingKnowledgeService)
 
 
-def test_the_service_receives_the_message_alone(forward):
+def test_the_service_receives_the_message_alone(forward_message):
     requests = []
 
     def record_request(request):
         requests.append((str(request.url), json.loads(request.content)))
         return httpx2.Response(200, json={"reply": "Upstairs."})
 
-    forward(record_request)
+    forward_message(record_request)
 
     assert requests == [(SERVICE_URL, {"message": "Toilets?"})]
 
 
-def test_the_services_reply_is_returned(forward):
+def test_the_services_reply_is_returned(forward_message):
     body = {"reply": "Upstairs.", "screenLinks": [{"screen": "map"}]}
 
-    assert forward(lambda _: httpx2.Response(200, json=body)).json() == body
+    assert forward_message(lambda _: httpx2.Response(200, json=body)).json() == body
 
 
 @pytest.mark.parametrize(
@@ -58,18 +58,18 @@ def test_the_services_reply_is_returned(forward):
         httpx2.Response(200, json={"reply": "Upstairs.", "padding": "a" * MAX_RESPONSE_BYTES}),
     ],
 )
-def test_an_invalid_response_is_a_bad_gateway(forward, service_response):
-    response = forward(lambda _: service_response)
+def test_an_invalid_response_is_a_bad_gateway(forward_message, service_response):
+    response = forward_message(lambda _: service_response)
 
     assert (response.status_code, response.json()["code"]) == (502, "knowledge_service_unavailable")
 
 
-def test_a_connection_error_is_a_bad_gateway(forward):
+def test_a_connection_error_is_a_bad_gateway(forward_message):
     def refuse_connection(request):
         raise httpx2.ConnectError("Connection refused.")
 
-    assert forward(refuse_connection).status_code == 502
+    assert forward_message(refuse_connection).status_code == 502
 
 
-def test_a_service_that_never_replies_times_out(forward):
-    assert forward(lambda _: anyio.sleep_forever(), timeout_sec=0.01).status_code == 502
+def test_a_service_that_never_replies_times_out(forward_message):
+    assert forward_message(lambda _: anyio.sleep_forever(), timeout_sec=0.01).status_code == 502

@@ -1,16 +1,24 @@
 from tests.visitors import get_error
 
 
-def test_database_outage_under_load_gives_503_and_loses_no_acknowledged_write(
-    database_proxy, write_load, ana
-):
+def interrupt_database(database_proxy, write_load):
+    """Let `write_load` run through an outage and into the recovery, then stop it."""
     database_proxy.is_available = False
     write_load.wait_for_errors()
     database_proxy.is_available = True
     write_load.wait_for_acknowledgements()
     write_load.stop()
 
+
+def test_database_outage_under_load_gives_no_error_but_503(database_proxy, write_load):
+    interrupt_database(database_proxy, write_load)
+
     assert set(write_load.error_statuses) == {503}
+
+
+def test_database_outage_loses_no_acknowledged_write(database_proxy, write_load, ana):
+    interrupt_database(database_proxy, write_load)
+
     assert set(write_load.acknowledged_ids) <= set(ana.list_favourite_ids())
 
 

@@ -12,7 +12,8 @@ def apply_delta(catalog, delta):
     merged = {**catalog, **{key: delta[key] for key in ("revision", "museum", "mapFloors")}}
     for key in COLLECTION_KEYS:
         records = {record["id"]: record for record in catalog[key] + delta[key]}
-        merged[key] = [records[id] for id in sorted(records.keys() - delta["removedIds"][key])]
+        kept_ids = sorted(records.keys() - delta["removedIds"][key])
+        merged[key] = [records[record_id] for record_id in kept_ids]
     return merged
 
 

@@ -13,9 +13,14 @@ from sotto.assistant.language.terms import (
     extract_terms,
     select_key_terms,
 )
-from sotto.assistant.language.words import split_words
+from sotto.assistant.language.words import normalize_text, split_words
 
 CLAUSE_BOUNDARY_PATTERN = re.compile(r"[,;?!]|\.(?!\d)|\s[-–—]\s|\b(?:so|but|because)\b", re.I)
+# "I was wondering whether ..." starts a question in the middle of a clause.
+INDIRECT_QUESTION_PATTERN = re.compile(
+    r"\b(?:wonder(?:ing|ed)?|know|ask|check|find out|tell me|make sure) "
+    r"(?=(?:if|whether|that|wh(?:at|ere|en|ich|o)|how)\b)"
+)
 INTERROGATIVE_PATTERN = re.compile(
     r"(?:and )?(?:wh(?:at|ere|en|ich|o|y)s?|hows?|is|are|am|do|does|can|could|will|would|may"
     r"|should|any\w*)\b"
@@ -24,6 +29,7 @@ SETTING_PREPOSITION = "(?:in|inside|into|at|near|by|to|from|for|on)(?: the)?"
 LOST_OBJECT_PATTERN = re.compile(r"\b(?:lost|misplaced|dropped|left) (?:my|our|his|her|an?) (.*)")
 BACKGROUND_TERM_WEIGHT = 0.12
 # A question is not declined for being wordy.
+MAX_UNCOVERED_BACKGROUND_WEIGHT = 0.24
 MAX_UNCOVERED_MINOR_WEIGHT = 0.13
 PRONOUN_PATTERN = re.compile(r"\b(?:it|that|one|them)\b")
 
@@ -47,10 +53,12 @@ class Question:
     def sum_uncovered_weights(self, terms: frozenset[str]) -> float:
         """Return how much `terms` count against a topic that lacks them."""
         key_terms = select_key_terms(terms) - self.setting_terms
+        background_weight = BACKGROUND_TERM_WEIGHT * len(key_terms & self.background_terms)
+        minor_weight = MINOR_TERM_WEIGHT * len(terms - key_terms)
         return (
             len(key_terms - self.background_terms)
-            + BACKGROUND_TERM_WEIGHT * len(key_terms & self.background_terms)
-            + min(MINOR_TERM_WEIGHT * len(terms - key_terms), MAX_UNCOVERED_MINOR_WEIGHT)
+            + min(background_weight, MAX_UNCOVERED_BACKGROUND_WEIGHT)
+            + min(minor_weight, MAX_UNCOVERED_MINOR_WEIGHT)
         )
 
 
@@ -63,7 +71,7 @@ class QuestionParser:
     ) -> None:
         self._spelling_corrector = spelling_corrector
         self._dates_by_holiday = dates_by_holiday
-        names = {" ".join(split_words(name)).removeprefix("the ") for name in location_names}
+        names = {normalize_text(name).removeprefix("the ") for name in location_names}
         self._setting_pattern = re.compile(
             rf"\b{SETTING_PREPOSITION} ({'|'.join(sorted(names, reverse=True))})\b"
         )
@@ -77,17 +85,26 @@ class QuestionParser:
         text, dates = extract_dates(text, now.date(), self._dates_by_holiday)
         text, duration_min = quantities.extract_duration_min(text)
         terms = extract_terms(quantities.replace_ages_and_party_sizes(text))
+        verbatim_terms = extract_terms(" ".join(clauses))
+        statement_terms = _find_statement_terms(clauses, terms | verbatim_terms)
         return Question(
             now=now,
             words=split_words(message),
             terms=terms,
-            verbatim_terms=extract_terms(" ".join(clauses)),
-            background_terms=_find_statement_terms(clauses) | _find_incidental_terms(text, terms),
+            verbatim_terms=verbatim_terms,
+            background_terms=statement_terms | _find_incidental_terms(text, terms),
             setting_terms=extract_terms(" ".join(self._setting_pattern.findall(text))),
             dates=sorted(dates),
             level=level,
             duration_min=duration_min,
         )
+
+
+def _extract_generalized_terms(text: str) -> frozenset[str]:
+    """Return the terms of `text`, with a word such as "child" in place of each quantity."""
+    text, _ = quantities.extract_level(text)
+    text, _ = quantities.extract_duration_min(text)
+    return extract_terms(quantities.replace_ages_and_party_sizes(text))
 
 
 def _find_incidental_terms(text: str, terms: frozenset[str]) -> frozenset[str]:
@@ -97,17 +114,23 @@ def _find_incidental_terms(text: str, terms: frozenset[str]) -> frozenset[str]:
     return INCIDENTAL_TERMS | extract_terms(" ".join(LOST_OBJECT_PATTERN.findall(text)))
 
 
-def _find_statement_terms(clauses: list[str]) -> frozenset[str]:
-    """Return the terms that occur only in a statement beside an interrogative clause."""
-    interrogative_clauses = list(filter(INTERROGATIVE_PATTERN.match, clauses))
+def _find_statement_terms(clauses: list[str], terms: frozenset[str]) -> frozenset[str]:
+    """Return those of `terms` that occur only in a statement beside an interrogative clause."""
+    interrogative_clauses = list(filter(None, map(_find_interrogative_part, clauses)))
     interrogative_text = " ".join(interrogative_clauses)
-    interrogative_terms = extract_terms(interrogative_text)
+    interrogative_terms = _extract_generalized_terms(interrogative_text)
     # In "I want to hire a room, how much is it?" the statement holds the subject.
-    refers_to_statement = (
-        PRONOUN_PATTERN.search(interrogative_text)
-        and select_key_terms(interrogative_terms) <= ASPECT_TERMS
-    )
+    key_terms = select_key_terms(interrogative_terms)
+    is_about_aspects = bool(key_terms) and key_terms <= ASPECT_TERMS
+    refers_to_statement = is_about_aspects and PRONOUN_PATTERN.search(interrogative_text)
     if not interrogative_clauses or refers_to_statement:
         return frozenset()
-    statement_terms = extract_terms(" ".join(c for c in clauses if c not in interrogative_clauses))
-    return statement_terms - interrogative_terms
+    return terms - interrogative_terms
+
+
+def _find_interrogative_part(clause: str) -> str:
+    """Return the end of `clause` that asks something, or "" if it is a statement."""
+    if INTERROGATIVE_PATTERN.match(clause):
+        return clause
+    match = INDIRECT_QUESTION_PATTERN.search(clause)
+    return clause[match.end() :] if match else ""

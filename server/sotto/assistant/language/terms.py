@@ -7,7 +7,7 @@ from functools import lru_cache
 
 import Stemmer  # type: ignore[import-not-found]
 
-from sotto.assistant.language.words import read_word_list, split_words
+from sotto.assistant.language.words import normalize_text, read_word_list, split_words
 
 MINOR_TERM_WEIGHT = 0.08
 ASPECT_TERM_WEIGHT = 0.6
@@ -47,7 +47,7 @@ MINOR_TERMS = _load_stems("minor_words")
 
 @lru_cache(maxsize=5000)
 def extract_terms(text: str) -> frozenset[str]:
-    words = NUMBERED_ROOM_PATTERN.sub(r"room\1", " ".join(split_words(text))).split()
+    words = NUMBERED_ROOM_PATTERN.sub(r"room\1", normalize_text(text)).split()
     stems = tuple(map(stem_word, words))
     terms: set[str] = set()
     while stems:

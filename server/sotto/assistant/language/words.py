@@ -13,6 +13,11 @@ def split_words(text: str) -> list[str]:
     return WORD_PATTERN.findall(CURRENCY_SIGN_PATTERN.sub(" price ", folded_text.casefold()))
 
 
+def normalize_text(text: str) -> str:
+    """Return the result of `split_words`, joined by spaces."""
+    return " ".join(split_words(text))
+
+
 def read_word_list(name: str) -> list[str]:
     """Return the lines of word_lists/`name`.txt, without comments."""
     text = (files(__package__) / "word_lists" / f"{name}.txt").read_text(encoding="utf-8")

@@ -7,7 +7,7 @@ from rapidfuzz import fuzz
 from sotto.assistant.artwork_index import ArtworkIndex
 from sotto.assistant.knowledge_service import Answer, build_answer
 from sotto.assistant.language.question import Question
-from sotto.assistant.language.words import split_words
+from sotto.assistant.language.words import normalize_text, split_words
 from sotto.assistant.schemas import LinkedScreen
 from sotto.assistant.topic_matching import CANDIDATE_PHRASING_COUNT, Topic
 from sotto.assistant.topics.content import VisibleContent
@@ -34,10 +34,12 @@ MIN_NAME_SIMILARITY = 90
 def find_artwork_candidates(
     content: VisibleContent, index: ArtworkIndex, question: Question
 ) -> list[Topic]:
-    """Return the topics that `question` may mean, with those of works on show first."""
+    """Return the topics that `question` may mean, first those on show, then those of most works."""
+    names = index.find_names(question.terms, CANDIDATE_PHRASING_COUNT)
+    works_by_name = {name: index.list_works(name) for name in names}
     displayed_topics, stored_topics = [], []
-    for name in index.find_names(question.terms, CANDIDATE_PHRASING_COUNT):
-        works = sorted(index.list_works(name), key=lambda work: _find_pin(content, work) is None)
+    for name, works in sorted(works_by_name.items(), key=lambda item: -len(item[1])):
+        works.sort(key=lambda work: _find_pin(content, work) is None)
         if _find_pin(content, works[0]):
             displayed_topics.append(_build_topic(content, name, works))
         elif _is_named_explicitly(name, works, question):
@@ -66,12 +68,12 @@ def _is_named_explicitly(name: str, works: list[Artwork], question: Question) ->
 
     A large collection has a title for almost anything, such as "Swimming Pool".
     """
-    name_text, question_text = " ".join(split_words(name)), " ".join(question.words)
-    if fuzz.partial_ratio(name_text, question_text) < MIN_NAME_SIMILARITY:
+    question_text = " ".join(question.words)
+    if fuzz.partial_ratio(name, question_text) < MIN_NAME_SIMILARITY:
         return False
-    is_bare_name = question_text.removeprefix("where is ") == name_text
-    is_full_artist_name = " " in name and any(work.artist.casefold() == name for work in works)
-    has_art_cue = not ART_CUE_WORDS.isdisjoint(set(question.words) - set(name_text.split()))
+    is_bare_name = question_text.removeprefix("where is ") == name
+    is_full_artist_name = " " in name and any(normalize_text(work.artist) == name for work in works)
+    has_art_cue = not ART_CUE_WORDS.isdisjoint(set(question.words) - set(name.split()))
     return is_bare_name or is_full_artist_name or has_art_cue
 
 

@@ -4,7 +4,7 @@ from datetime import date, datetime
 from operator import attrgetter
 from zoneinfo import ZoneInfo
 
-from sotto.assistant.language.words import split_words
+from sotto.assistant.language.words import normalize_text
 from sotto.catalog.enums import OutletType, PinCategory, Wing
 from sotto.sync.schemas import Catalog, MapPin
 
@@ -56,7 +56,7 @@ class VisibleContent:
         """Map the note of each coming exception to its next date, the longest name first."""
         dates_by_holiday: dict[str, date] = {}
         for exception in sorted(self.museum.hours_exceptions, key=attrgetter("date")):
-            name = " ".join(split_words(exception.note))
+            name = normalize_text(exception.note)
             if name and exception.date >= self.today:
                 dates_by_holiday.setdefault(name, exception.date)
                 if name == "christmas day":

@@ -53,14 +53,12 @@ def list_listing_topics(content: VisibleContent) -> list[Topic]:
         ),
         Topic(
             [
-                *(
-                    "event",
-                    "upcoming event",
-                    "child event",
-                    "story event",
-                    "child whatson",
-                    "guided tour",
-                ),
+                "event",
+                "upcoming event",
+                "child event",
+                "story event",
+                "child whatson",
+                "guided tour",
                 *(kind for kind in WORDS_BY_EVENT_KIND if kind not in ("child", "story")),
             ],
             f"{LISTING_CONTEXT} price live next artwork",
