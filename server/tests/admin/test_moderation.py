@@ -112,6 +112,12 @@ def test_stopped_visitor_cannot_comment(staff_client, ana, artwork):
     assert get_error(ana.post_comment(artwork)) == (403, "commenting_disabled")
 
 
+def test_stopped_visitor_is_listed_with_a_way_back(staff_client, ana):
+    staff_client.submit(f"/admin/comments/stopped/{ana.user.id}")
+
+    assert f"/{ana.user.id}/allow" in staff_client.get("/admin/comments/stopped").text
+
+
 def test_allowed_visitor_can_comment_again(staff_client, ana, artwork):
     staff_client.submit(f"/admin/comments/stopped/{ana.user.id}")
     staff_client.submit(f"/admin/comments/stopped/{ana.user.id}/allow")

@@ -81,6 +81,13 @@ def test_tour_started_from_an_exhibition_is_linked_to_it(save, floor, open_form)
     assert page["exhibition"] == exhibition.id
 
 
+def test_exhibition_that_has_a_tour_offers_another(save, floor, open_form):
+    exhibition = build_exhibition()
+    save(build_tour(exhibition=exhibition))
+
+    assert "Add a tour" in open_form(f"/admin/exhibitions/{exhibition.id}").text
+
+
 def test_duplicate_stop_number_names_the_other_stop(stop_form):
     page = stop_form.submit({"label_number": 12})
 

@@ -115,7 +115,8 @@ class ExhibitionResource(PinnedResource[Exhibition]):
 def _describe_dates(exhibition: Exhibition) -> str:
     if exhibition.end_date is None:
         return f"From {format_date(exhibition.start_date)}"
-    return f"{format_date(exhibition.start_date)} – {format_date(exhibition.end_date)}"
+    dates = (exhibition.start_date, exhibition.end_date)
+    return " – ".join(format_date(day).replace(" ", "\N{NO-BREAK SPACE}") for day in dates)
 
 
 section = build_resource_section(ExhibitionResource(), NavigationGroup.CONTENT)

@@ -16,11 +16,11 @@
   z-index: -1;
   inset: 0 0 0 auto;
   /* A wider box would show only a strip of the picture. */
-  width: min(70%, 480px);
+  width: min(62%, 480px);
   height: 100%;
   object-fit: cover;
   object-position: 50% 25%;
-  mask-image: linear-gradient(to right, transparent, #000 40%);
+  mask-image: linear-gradient(to right, transparent, #000 50%);
 }
 
 .museum-banner .eyebrow {
@@ -47,7 +47,7 @@
 
 .attention-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(100%, 340px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 340px), 1fr));
   align-items: start;
   gap: 20px;
 }

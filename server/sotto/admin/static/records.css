@@ -57,6 +57,7 @@
 }
 
 .record-table td.detail {
+  min-width: 9em;
   color: var(--secondary-text);
 }
 
@@ -148,6 +149,10 @@
 }
 
 @media (width < 1100px) {
+  .search-form {
+    flex: 1 1 180px;
+  }
+
   .record-form {
     grid-template-columns: minmax(0, 1fr);
   }

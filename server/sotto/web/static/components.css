@@ -24,8 +24,12 @@
   margin-top: 2px;
 }
 
+.notice p:first-child:not(:only-child) {
+  font-weight: 500;
+}
+
 .notice ul {
-  margin-top: 4px;
+  margin-block: 4px;
   padding-left: 20px;
 }
 

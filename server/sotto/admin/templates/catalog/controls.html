@@ -20,7 +20,7 @@
         </label>
         <button type="button" class="button quiet danger" data-remove {% if field.flags.required %}hidden{% endif %}>Remove</button>
       </div>
-      <p class="hint">Or drop it here. {{ field.rule.format_names }}, up to {{ "{:,}".format(field.rule.max_megabytes) }} MB.</p>
+      <p class="hint">Or drop it here. {{ field.rule.format_names }}, up to {{ "{:,}".format(field.rule.max_megabytes) }}&nbsp;MB.</p>
       <progress aria-label="Upload progress" hidden></progress>
       <p class="upload-status" role="status"></p>
     </div>

@@ -22,9 +22,8 @@
   {% if tours %}
   {{ render_link_list(tours) }}
   <p class="hint">Unpublishing the exhibition also hides its tours.</p>
-  {% else %}
-  <a class="button" href="/admin/tours/new?exhibition={{ record.id }}">{{ render_icon("add") }} Add a tour</a>
   {% endif %}
+  <a class="button" href="/admin/tours/new?exhibition={{ record.id }}">{{ render_icon("add") }} Add a tour</a>
 </section>
 <section class="card stack tight">
   <h2>Labels</h2>
