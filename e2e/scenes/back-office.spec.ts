@@ -83,3 +83,10 @@ defineBackOfficeScene('admin-server-unreachable', async (page) => {
   await page.getByRole('button', { name: 'Save draft' }).click();
   await expect(page.getByRole('dialog', { name: 'The server is not answering' })).toBeVisible();
 });
+
+defineBackOfficeScene('admin-incomplete-draft', async (page) => {
+  await page.goto(`${ADMIN_URL}/tours/new`);
+  await page.getByLabel('Title').fill('After Dark');
+  await page.getByRole('button', { name: 'Publish' }).click();
+  await expect(page.getByText('It still needs:')).toBeVisible();
+});

@@ -8,6 +8,7 @@ from sotto.app import create_app
 from sotto.assistant.factory import create_knowledge_service
 from sotto.cli.startup import check_media_directory, connect_migrated_database, load_settings
 from sotto.mail.smtp_mailer import SmtpMailer
+from sotto.warm_up import warm_up_caches
 
 # With uvicorn's 5 s, a busy host kills each worker before it has imported the app.
 WORKER_HEALTH_CHECK_TIMEOUT_SEC = 60
@@ -15,7 +16,9 @@ WORKER_HEALTH_CHECK_TIMEOUT_SEC = 60
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
-    return create_app(settings, SmtpMailer(settings), create_knowledge_service(settings))
+    return create_app(
+        settings, SmtpMailer(settings), create_knowledge_service(settings), warm_up_caches
+    )
 
 
 def serve(

@@ -44,6 +44,10 @@ def test_empty_list_offers_the_first_record(staff_client, slug):
     assert "Add the first" in staff_client.get(f"/admin/{slug}").text
 
 
+def test_pin_without_any_floor_asks_for_a_plan(open_form):
+    assert "Upload a floor plan first." in open_form("/admin/pins/new").submit().text
+
+
 @pytest.mark.parametrize("slug", SLUGS)
 def test_unknown_record_is_not_found(staff_client, slug):
     response = staff_client.get(f"/admin/{slug}/missing")

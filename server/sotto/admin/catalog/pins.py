@@ -1,7 +1,7 @@
 from collections.abc import Mapping
 
 from sqlalchemy import Select, func, select
-from wtforms import SelectField
+from wtforms import Field, SelectField
 
 from sotto.admin.catalog.resource import find_usages
 from sotto.admin.context import RequestContext
@@ -37,6 +37,10 @@ class PinForm(RecordForm, PositionForm):
         choices=[("", CATEGORY_LABELS[PinCategory.VENUE]), *FACILITY_LABELS.items()],
         coerce=lambda value: FacilityType(value) if value else None,
     )
+
+    def validate_level(self, field: Field) -> None:
+        if not self.floors:
+            self.form_errors.append("Nothing was saved. Upload a floor plan first.")
 
     def check_combination(self) -> None:
         super().check_combination()

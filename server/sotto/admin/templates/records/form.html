@@ -53,8 +53,7 @@
           {% if status %}{{ render_status_badge(status) }}{% endif %}
         </div>
         <p class="hint">
-          {% if not resource.is_publishable or is_published %}Saved changes go straight to visitors.
-          {% else %}Visitors cannot see a draft.{% endif %}
+          {{ "Visitors cannot see a draft." if resource.is_publishable and not is_published else "Saved changes go straight to visitors." }}
           {% if not is_new and record.updated_at is defined %}Last saved {{ context.format_time(record.updated_at) }}.{% endif %}
         </p>
       </div>
