@@ -66,14 +66,14 @@ export const profileStrings = {
   signOutAnyway: 'Sign out anyway',
   signOutTitle: 'Sign out?',
   signOutMessage:
-    'Your favourites and searches stay in your account. They’re removed from this phone, along with your chat with the assistant.',
+    'Your favourites and searches stay in your account. Your chat with the assistant is cleared.',
   signedOut: 'Signed out',
   unsentWarning: (count: number) =>
     `${formatCount(count, 'change')} ${count === 1 ? 'hasn’t' : 'haven’t'} been sent yet and will be lost if you sign out now.`,
   deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account?',
   deleteMessage:
-    'This removes your favourites and searches for good, and unlinks any membership. Comments stay, without your name.',
+    'This removes your favourites and searches for good, and unlinks any membership. Any comments left lose your name.',
   deleteComments: 'Delete my comments too',
   confirmDelete: 'Delete for good',
   deleted: 'Account deleted',
@@ -82,8 +82,7 @@ export const profileStrings = {
 export const youStrings = {
   assistant: 'Assistant',
   dineAndShop: 'Dine & Shop',
-  openProfile: (displayName: string, email: string) =>
-    `${displayName}, ${email}. Open your profile`,
+  openProfile: 'Opens your profile',
 };
 
 export const queueStrings = {

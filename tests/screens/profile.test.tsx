@@ -13,7 +13,7 @@ const CARD_LABEL = /^Meridian Gallery, Patron, Amara Okafor, P-001926/;
 test('the visitor’s name on You opens the profile', async () => {
   const app = await renderSignedIn('/you');
 
-  await press(/^Sam Rivera/);
+  await press(/Sam Rivera/);
 
   expect(app.getPathname()).toBe('/profile');
 });

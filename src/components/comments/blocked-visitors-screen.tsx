@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   button: { paddingHorizontal: 0, borderRadius: 0 },
 });

@@ -14,8 +14,9 @@ import { countCharacters } from '@/lib/format/count-characters';
 import { spacing } from '@/theme/metrics';
 
 const COUNTER_THRESHOLD = 400;
-// About five lines, after which the text scrolls, so that Post stays above the keyboard.
+// About seven lines, after which the text scrolls, so that Post stays above the keyboard.
 const MAX_INPUT_HEIGHT = 132;
+const LONG_DRAFT_CHARACTER_COUNT = 80;
 
 export type ComposerHandle = {
   focus(): void;
@@ -57,7 +58,7 @@ export function CommentComposer({ artworkId, ref }: Props) {
         label={commentStrings.inputLabel}
         placeholder={commentStrings.placeholder}
         multiline
-        style={styles.input}
+        style={[styles.input, characterCount >= LONG_DRAFT_CHARACTER_COUNT && styles.longInput]}
         trailing={
           <IconButton
             icon="send"
@@ -85,6 +86,8 @@ export function CommentComposer({ artworkId, ref }: Props) {
 
 const styles = StyleSheet.create({
   input: { maxHeight: MAX_INPUT_HEIGHT },
+  // Padding scrolls away with the text. A short draft needs it, as part of the touch target.
+  longInput: { paddingVertical: 0, marginVertical: spacing.md },
   // Centred on one line of text, and beside the last of several.
   postButton: { alignSelf: 'flex-end', marginBottom: spacing.xs - 1 },
   counter: { alignSelf: 'flex-end', marginTop: -spacing.sm },

@@ -85,6 +85,11 @@ function PlaybackSection() {
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  choice: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.xs },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  choice: { minWidth: '31%', paddingHorizontal: spacing.sm },
 });

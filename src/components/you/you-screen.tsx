@@ -60,13 +60,10 @@ export function YouScreen() {
 function AccountSummary() {
   const profile = useProfile();
   if (!profile) return <SignInCard />;
-  const { displayName, email, membership } = profile;
+  const { displayName, membership } = profile;
   if (membership) return <MemberCard displayName={displayName} membership={membership} />;
   return (
-    <Touchable
-      aria-label={youStrings.openProfile(displayName, email)}
-      onPress={() => router.push('/profile')}
-    >
+    <Touchable accessibilityHint={youStrings.openProfile} onPress={() => router.push('/profile')}>
       <IdentityCard profile={profile} />
     </Touchable>
   );
