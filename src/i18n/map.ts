@@ -37,11 +37,11 @@ export const mapStrings = {
 };
 
 export const locationStrings = {
-  lockedWork: 'An app-only work is hidden here. Find its code to reveal it.',
+  lockedWork: 'An app-only work is hidden nearby. Find its code to reveal it.',
   eventsHeading: 'Events here',
   stopsHeading: 'Tour stops here',
   artworksHeading: 'Artworks here',
-  alternativesHeadings: { toilet: 'Other toilets', lift: 'Where the lifts go' },
+  alternativesHeadings: { toilet: 'Other toilets', lift: 'Lifts on each floor' },
   floorOffset: (offset: number) =>
     offset === 0
       ? 'Same floor'

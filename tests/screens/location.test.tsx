@@ -45,7 +45,7 @@ test('hints at a locked work without naming it', async () => {
     artworks: artworks.map((artwork) => ({ ...artwork, pinId: 'pin-101' })),
   });
 
-  expect(screen.getByText(/^An app-only work is hidden here/)).toBeVisible();
+  expect(screen.getByText(/^An app-only work is hidden nearby/)).toBeVisible();
   expect(screen.queryByText(LOCKED_TITLE)).toBeNull();
 });
 
