@@ -27,6 +27,11 @@ export function SpeedChoices({ onChosen }: { onChosen?(): void }) {
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  choice: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: spacing.sm },
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  choice: { minWidth: '31%', paddingHorizontal: spacing.sm },
 });
