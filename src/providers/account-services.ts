@@ -16,7 +16,7 @@ import type { AssistantServices } from './assistant-services';
 import type { CollectionServices } from './collection-services';
 import type { CoreServices } from './core-services';
 
-type AccountServices = Awaited<ReturnType<typeof loadAccountServices>>;
+export type AccountServices = Awaited<ReturnType<typeof loadAccountServices>>;
 
 export async function loadAccountServices(
   services: CoreServices & CollectionServices & AssistantServices,

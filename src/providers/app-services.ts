@@ -18,10 +18,8 @@ export async function loadAppServices(device: Device) {
     loadCollectionServices(core),
     loadAssistantServices(core),
   ]);
-  const [downloads, account] = await Promise.all([
-    loadDownloadServices({ ...core, ...playback }),
-    loadAccountServices({ ...core, ...collection, ...assistant }),
-  ]);
+  const account = await loadAccountServices({ ...core, ...collection, ...assistant });
+  const downloads = await loadDownloadServices({ ...core, ...playback, ...account });
   return { ...core, ...playback, ...collection, ...assistant, ...downloads, ...account };
 }
 

@@ -1,23 +1,26 @@
 import { shallow } from 'zustand/shallow';
 
 import type { Unsubscribe } from '@/device/subscription';
+import { listFavourites } from '@/lib/account/account-state';
 import { DownloadManager } from '@/lib/downloads/download-manager';
 import { findStoredFloor } from '@/lib/map/stored-floors';
 import {
   CatalogImagePrefetcher,
   listCatalogImageFiles,
 } from '@/lib/media/catalog-image-prefetcher';
-import { getFloorFile, listTourFiles } from '@/lib/media/media-file';
+import { getFloorFile, getImageFile, listTourFiles, type MediaFile } from '@/lib/media/media-file';
 import { loadDownloadsStore } from '@/store/downloads-store';
 import { loadStoredFloorsStore } from '@/store/stored-floors-store';
 
+import type { AccountServices } from './account-services';
 import type { CoreServices } from './core-services';
 import type { PlaybackServices } from './playback-services';
 
+type RequiredServices = CoreServices & PlaybackServices & AccountServices;
 type DownloadServices = Awaited<ReturnType<typeof loadDownloadServices>>;
 
-export async function loadDownloadServices(services: CoreServices & PlaybackServices) {
-  const { device, mediaLibrary, catalogRepository, playback } = services;
+export async function loadDownloadServices(services: RequiredServices) {
+  const { device, mediaLibrary, catalogRepository, playback, accountStore } = services;
   const [downloadsStore, storedFloorsStore] = await Promise.all([
     loadDownloadsStore(device),
     loadStoredFloorsStore(device),
@@ -29,6 +32,16 @@ export async function loadDownloadServices(services: CoreServices & PlaybackServ
     onFilesReleased: deleteUnusedMedia,
   });
 
+  /** The images that must show offline without a tour download, most important first. */
+  function listOfflineImageFiles(): MediaFile[] {
+    const { catalog, artworkIndex } = catalogRepository.store.getState();
+    const favouriteFiles = listFavourites(accountStore.getState()).flatMap(({ artworkId }) => {
+      const artwork = artworkIndex?.artworksById.get(artworkId);
+      return (artwork && getImageFile(artwork, 'thumbnail')) ?? [];
+    });
+    return catalog ? [...listCatalogImageFiles(catalog, artworkIndex), ...favouriteFiles] : [];
+  }
+
   function deleteUnusedMedia(): void {
     const { catalog, artworkIndex } = catalogRepository.store.getState();
     const { nowPlaying } = playback.store.getState();
@@ -36,7 +49,7 @@ export async function loadDownloadServices(services: CoreServices & PlaybackServ
     if (!catalog || !artworkIndex) return;
     mediaLibrary
       .deleteFilesExcept([
-        ...listCatalogImageFiles(catalog, artworkIndex),
+        ...listOfflineImageFiles(),
         ...storedFloorsStore.getState().floors.map(getFloorFile),
         ...downloadManager.listRetainedFiles(),
         ...(nowPlaying ? listTourFiles(nowPlaying) : []),
@@ -61,29 +74,32 @@ export async function loadDownloadServices(services: CoreServices & PlaybackServ
     downloadsStore,
     storedFloorsStore,
     downloadManager,
+    listOfflineImageFiles,
     deleteUnusedMedia,
     updateStoredFloors,
   };
 }
 
 export function startDownloadServices(
-  services: CoreServices & PlaybackServices & DownloadServices,
+  services: RequiredServices & DownloadServices,
 ): Unsubscribe[] {
-  const { catalogRepository, mediaLibrary, playback, downloadManager } = services;
-  const { deleteUnusedMedia, updateStoredFloors } = services;
+  const { catalogRepository, mediaLibrary, playback, accountStore, downloadManager } = services;
+  const { listOfflineImageFiles, deleteUnusedMedia, updateStoredFloors } = services;
   const imagePrefetcher = new CatalogImagePrefetcher(mediaLibrary);
   downloadManager.resumeDownloads();
   return [
-    catalogRepository.store.subscribe(
-      ({ catalog, artworkIndex, isSyncing, syncFailure }, previous) => {
-        const didSync = previous.isSyncing && !isSyncing && !syncFailure;
-        if (!catalog || !didSync) return;
-        downloadManager.updateDownloads(catalog);
-        updateStoredFloors();
-        deleteUnusedMedia();
-        imagePrefetcher.prefetchFiles(listCatalogImageFiles(catalog, artworkIndex));
-      },
-    ),
+    catalogRepository.store.subscribe(({ catalog, isSyncing, syncFailure }, previous) => {
+      const didSync = previous.isSyncing && !isSyncing && !syncFailure;
+      if (!catalog || !didSync) return;
+      downloadManager.updateDownloads(catalog);
+      updateStoredFloors();
+      deleteUnusedMedia();
+      imagePrefetcher.prefetchFiles(listOfflineImageFiles());
+    }),
+    accountStore.store.subscribe(({ favourites }, previous) => {
+      if (favourites !== previous.favourites)
+        imagePrefetcher.prefetchFiles(listOfflineImageFiles());
+    }),
     mediaLibrary.store.subscribe(updateStoredFloors),
     // On weak Wi-Fi, a visitor who is waiting for sound needs all of the bandwidth.
     playback.transport.store.subscribe(({ status }) =>

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { getImageFile } from '@/lib/media/media-file';
+
 import { visitor } from '../fixtures/accounts';
+import { buildArtwork } from '../fixtures/records';
 import {
   ARTWORK_URL,
   renderAsGuest,
@@ -43,6 +46,17 @@ test('leaving Sign In cancels the tap on the heart', async () => {
 
   expect(screen.getByRole('button', { name: 'Add to Favourites' })).toBeVisible();
   expect(listFavouriteIds(app.server)).toEqual([]);
+});
+
+test('a favourite’s picture is stored, so that it shows offline', async () => {
+  const { services, server } = await renderSignedIn(ARTWORK_URL);
+  const artwork = buildArtwork({ id: 'red-sails', title: 'A picture that no stop shares' });
+  server.publishChanges({ artworks: [artwork] });
+  await perform(() => services.catalogRepository.syncCatalog());
+
+  await press('Add to Favourites');
+
+  expect(services.mediaLibrary.hasFile(getImageFile(artwork, 'thumbnail')!)).toBe(true);
 });
 
 test('without favourites, the screen says how to add one', async () => {
