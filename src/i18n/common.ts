@@ -8,9 +8,10 @@ export const commonStrings = {
   tryAgain: 'Try again',
   goHome: 'Go to Home',
   tabs: { home: 'Home', tours: 'Tours', scan: 'Scan', map: 'Map', you: 'You' },
-  floor: (level: number) => `Floor ${level}`,
-  wing: (wing: string) => `Wing ${wing}`,
-  floorAndWing: (level: number, wing: string) => `Floor ${level}, Wing ${wing}`,
+  // A no-break space keeps each number and letter on the line of its noun.
+  floor: (level: number) => `Floor\u00a0${level}`,
+  wing: (wing: string) => `Wing\u00a0${wing}`,
+  floorAndWing: (level: number, wing: string) => `Floor\u00a0${level}, Wing\u00a0${wing}`,
   crash: {
     title: 'Something went wrong',
     message: 'Sorry about that. Your downloads and your place in the tour are safe.',

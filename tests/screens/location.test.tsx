@@ -62,9 +62,9 @@ test('lists other toilets nearest floor first, in the same wing where there is a
   await renderWithCatalog('/location/pin-toilets', { mapPins: [...mapPins, ...toilets] });
 
   expect(screen.getAllByText(/^Floor \d, Wing/).map(({ props }) => props.children)).toEqual([
-    'Floor 4, Wing B',
-    'Floor 3, Wing A',
-    'Floor 1, Wing B',
+    'Floor\u00a04, Wing\u00a0B',
+    'Floor\u00a03, Wing\u00a0A',
+    'Floor\u00a01, Wing\u00a0B',
   ]);
 });
 

@@ -150,8 +150,8 @@ describe('a located tour', () => {
     const markedFloors = screen.getAllByRole('radio', { name: /has stops/ });
 
     expect(markedFloors.map((floor) => floor.props.accessibilityLabel.split(',')[0])).toEqual([
-      'Floor 2',
-      'Floor 3',
+      'Floor\u00a02',
+      'Floor\u00a03',
     ]);
   });
 

@@ -6,10 +6,10 @@ export function formatDuration(durationSec: number): string {
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
 }
 
-/** Formats 4,800,000 as "4.8 MB". */
+/** Formats 4,800,000 as "4.8 MB", with a no-break space. */
 export function formatMegabytes(byteCount: number): string {
   const megabytes = byteCount / BYTES_PER_MEGABYTE;
-  return `${megabytes.toFixed(megabytes < 100 ? 1 : 0)} MB`;
+  return `${megabytes.toFixed(megabytes < 100 ? 1 : 0)}\u00a0MB`;
 }
 
 /** Formats (1, "stop") as "1 stop" and (2, "stop") as "2 stops". */
