@@ -22,7 +22,7 @@ class SmtpSecurity(StrEnum):
 
 
 class DatabaseSettings(BaseSettings):
-    """All that the commands other than `sotto serve` need."""
+    """What every `sotto` command needs."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildingTour, toTourLists } from '../fixtures/catalog';
 import { perform, press, renderApp } from '../support/render-app';
+import { renderWithCatalog } from '../support/render-with-catalog';
 
 async function playStop(title: string, tourId = 'harbour-tour') {
   const app = await renderApp(`/tour/${tourId}`);
@@ -18,8 +20,17 @@ describe('Tour Player', () => {
   test('shows the stop’s picture and transcript', async () => {
     await playStop('Red Sails');
 
-    expect(screen.getByRole('img', { name: 'Picture of Red Sails' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Look closer: Picture of Red Sails' })).toBeVisible();
     expect(screen.getByText('Transcript of Red Sails.')).toBeVisible();
+  });
+
+  test('the picture opens in the zoom viewer while the stop plays on', async () => {
+    const { device } = await playStop('Red Sails');
+
+    await press(/^Look closer/);
+
+    expect(screen.getByRole('button', { name: 'Zoom in' })).toBeVisible();
+    expect(device.audioPlayer.isPlaying).toBe(true);
   });
 
   test('says where the next stop is', async () => {
@@ -219,6 +230,15 @@ describe('Kids tour', () => {
 });
 
 describe('Building history tour', () => {
+  test('names the building that a stop is in', async () => {
+    const stops = buildingTour.stops.map((stop) => ({ ...stop, pinId: 'pin-102' }));
+    await renderWithCatalog('/tour/building', toTourLists([{ ...buildingTour, stops }]));
+
+    await press(/^The colonnade/);
+
+    expect(screen.getByText('No. 501 · Floor 3 · Wing B, Customs House')).toBeVisible();
+  });
+
   test('a year on the timeline plays its stop', async () => {
     const { device } = await playStop('The colonnade', 'building');
 

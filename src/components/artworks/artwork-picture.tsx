@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CatalogImage } from '@/components/catalog/catalog-image';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
+import { ZoomTarget } from '@/components/zoom/zoom-target';
 import { artworkStrings } from '@/i18n/artworks';
 import { fitSize } from '@/lib/artworks/zoom-transform';
 import { radii, shadows, sizes, spacing } from '@/theme/metrics';
 import { createStylesHook } from '@/theme/use-theme';
 import type { Artwork } from '@/types/catalog';
-
-import { ZoomViewer } from './zoom-viewer';
 
 const MAX_HEIGHT_FRACTION = 0.46;
 
@@ -19,7 +16,6 @@ const MAX_HEIGHT_FRACTION = 0.46;
 export function ArtworkPicture({ artwork }: { artwork: Artwork }) {
   const styles = useStyles();
   const window = useWindowDimensions();
-  const [isZoomOpen, setIsZoomOpen] = useState(false);
   const { imageDetails } = artwork;
 
   if (!imageDetails) {
@@ -38,28 +34,15 @@ export function ArtworkPicture({ artwork }: { artwork: Artwork }) {
     height: window.height * MAX_HEIGHT_FRACTION,
   });
   return (
-    <>
-      <Touchable
-        aria-label={`${artworkStrings.openZoom}: ${imageDetails.altText || artwork.title}`}
-        onPress={() => setIsZoomOpen(true)}
-        style={styles.target}
-      >
-        <CatalogImage image={artwork} size="full" isDecorative style={[size, styles.image]} />
-        <View style={styles.zoomHint}>
-          <Icon name="expand-outline" size={14} tone="secondaryText" />
-          <Text variant="captionLabel" tone="secondaryText">
-            {artworkStrings.openZoom}
-          </Text>
-        </View>
-      </Touchable>
-      {isZoomOpen && (
-        <ZoomViewer
-          artwork={artwork}
-          imageDetails={imageDetails}
-          onClose={() => setIsZoomOpen(false)}
-        />
-      )}
-    </>
+    <ZoomTarget record={artwork} imageDetails={imageDetails} style={styles.target}>
+      <CatalogImage image={artwork} size="full" isDecorative style={[size, styles.image]} />
+      <View style={styles.zoomHint}>
+        <Icon name="expand-outline" size={14} tone="secondaryText" />
+        <Text variant="captionLabel" tone="secondaryText">
+          {artworkStrings.openZoom}
+        </Text>
+      </View>
+    </ZoomTarget>
   );
 }
 

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ZoomButtons } from '@/components/zoom/zoom-buttons';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useServices } from '@/hooks/use-services';
 import { commonStrings } from '@/i18n/common';
@@ -19,7 +20,6 @@ import type { FloorImageState } from './use-floor-image';
 import { useMapCamera } from './use-map-camera';
 import type { MapSelection } from './use-map-selection';
 import { WingFilter } from './wing-filter';
-import { ZoomButtons } from './zoom-buttons';
 
 const CHIP_ROW_HEIGHT = sizes.touchTarget + spacing.sm;
 /** The least height of plan that the sheet leaves uncovered. It fits both zoom buttons. */

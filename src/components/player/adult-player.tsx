@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Timeline } from '@/components/building-history/timeline';
+import { describeFloorAndWing } from '@/components/listings/listing-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useCatalog } from '@/hooks/use-catalog';
 import { usePinLocation } from '@/hooks/use-pin-location';
 import { playerStrings } from '@/i18n/player';
 import { joinDetails } from '@/lib/format/format-quantities';
@@ -20,7 +22,7 @@ import { TransportControls } from './transport-controls';
 
 export function AdultPlayer({ nowPlaying }: { nowPlaying: NowPlaying }) {
   const { stop } = nowPlaying;
-  const location = usePinLocation(stop.pinId);
+  const location = useStopLocation(nowPlaying);
   return (
     <>
       <StopVisual key={stop.id} stop={stop} />
@@ -53,6 +55,14 @@ export function AdultPlayer({ nowPlaying }: { nowPlaying: NowPlaying }) {
       <Transcript text={stop.transcript} />
     </>
   );
+}
+
+/** On the building history tour, the location also names the building. */
+function useStopLocation({ tour, stop }: NowPlaying): string | undefined {
+  const { museum, pinsById } = useCatalog();
+  const pin = pinsById.get(stop.pinId ?? '');
+  const location = usePinLocation(stop.pinId);
+  return pin && tour.category === 'building' ? describeFloorAndWing(pin, museum) : location;
 }
 
 const styles = StyleSheet.create({

@@ -5,10 +5,14 @@ import { ThenAndNow } from '@/components/building-history/then-and-now';
 import { CatalogImage } from '@/components/catalog/catalog-image';
 import { CoverImage } from '@/components/catalog/cover-image';
 import { GoldIcon } from '@/components/ui/gold-icon';
+import { Icon } from '@/components/ui/icon';
+import { ZoomTarget } from '@/components/zoom/zoom-target';
 import { usePlaybackStatus } from '@/hooks/use-playback';
 import { useServices } from '@/hooks/use-services';
 import type { ImageSize } from '@/lib/media/media-file';
-import { radii, shadows } from '@/theme/metrics';
+import { colorsByScheme } from '@/theme/colors';
+import { radii, shadows, spacing } from '@/theme/metrics';
+import { ColorSchemeContext } from '@/theme/use-theme';
 import type { Stop } from '@/types/catalog';
 
 type Props = { stop: Stop; frameAspectRatio?: number };
@@ -50,11 +54,18 @@ export function StopVisual({ stop, frameAspectRatio = 4 / 3 }: Props) {
   const width = `${Math.min(1, aspectRatio / frameAspectRatio) * 100}%` as const;
   return (
     <View style={[styles.frame, { aspectRatio: frameAspectRatio }]}>
-      <CatalogImage
-        image={stop}
-        size={imageSize}
+      <ZoomTarget
+        record={stop}
+        imageDetails={details}
         style={[styles.picture, { width, aspectRatio }]}
-      />
+      >
+        <CatalogImage image={stop} size={imageSize} isDecorative style={StyleSheet.absoluteFill} />
+        <ColorSchemeContext value="dark">
+          <View style={styles.zoomHint}>
+            <Icon name="expand-outline" size={16} />
+          </View>
+        </ColorSchemeContext>
+      </ZoomTarget>
     </View>
   );
 }
@@ -70,5 +81,13 @@ function useImageSize(): ImageSize {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
   picture: { borderRadius: radii.lg, overflow: 'hidden', boxShadow: shadows.floating },
+  zoomHint: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colorsByScheme.dark.glass,
+  },
   video: { aspectRatio: 16 / 9 },
 });

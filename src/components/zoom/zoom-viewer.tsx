@@ -5,7 +5,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ZoomButtons } from '@/components/map/zoom-buttons';
 import { IconButton } from '@/components/ui/icon-button';
 import { ModalLayer } from '@/components/ui/modal-layer';
 import { useMediaUri } from '@/hooks/use-media-uri';
@@ -15,25 +14,28 @@ import { getImageFile } from '@/lib/media/media-file';
 import { brandColors } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { ColorSchemeContext } from '@/theme/use-theme';
-import type { Artwork, ImageDetails } from '@/types/catalog';
+import type { ImageDetails, ImageFields } from '@/types/catalog';
 
 import { useZoom } from './use-zoom';
+import { ZoomButtons } from './zoom-buttons';
 
 const BUTTON_ZOOM_FACTOR = 1.75;
 
-type Props = { artwork: Artwork; imageDetails: ImageDetails; onClose(): void };
+export type ZoomPicture = { record: ImageFields & { title: string }; imageDetails: ImageDetails };
+
+type Props = ZoomPicture & { onClose(): void };
 
 /** The picture on the whole screen, above the mini player. Mount it to open it. */
-export function ZoomViewer({ artwork, imageDetails, onClose }: Props) {
+export function ZoomViewer({ record, imageDetails, onClose }: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const viewport = useWindowDimensions();
   const size = fitSize(imageDetails, viewport);
   const { gesture, imageStyle, zoomBy } = useZoom(size, viewport);
-  const uri = useMediaUri(getImageFile(artwork, 'full'));
-  const thumbnailUri = useMediaUri(getImageFile(artwork, 'thumbnail'));
+  const uri = useMediaUri(getImageFile(record, 'full'));
+  const thumbnailUri = useMediaUri(getImageFile(record, 'thumbnail'));
 
   return (
-    <ModalLayer label={artwork.title} onClose={onClose} style={styles.dialog}>
+    <ModalLayer label={record.title} onClose={onClose} style={styles.dialog}>
       <ColorSchemeContext value="dark">
         <StatusBar style="light" />
         <GestureDetector gesture={gesture}>
@@ -41,7 +43,7 @@ export function ZoomViewer({ artwork, imageDetails, onClose }: Props) {
             <Animated.View style={imageStyle}>
               <Image
                 accessible
-                accessibilityLabel={imageDetails.altText || artwork.title}
+                accessibilityLabel={imageDetails.altText || record.title}
                 source={uri}
                 placeholder={thumbnailUri}
                 placeholderContentFit="cover"
