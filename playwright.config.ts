@@ -27,11 +27,7 @@ export default defineConfig({
     launchOptions: {
       executablePath:
         process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
-      args: [
-        '--autoplay-policy=no-user-gesture-required',
-        '--enable-unsafe-swiftshader',
-        '--lang=en-GB',
-      ],
+      args: ['--autoplay-policy=no-user-gesture-required', '--enable-unsafe-swiftshader'],
     },
   },
   projects: [

@@ -39,6 +39,7 @@ defineScene('home-holiday-continue', async (phone) => {
   await phone.press(/^Adults, Harbour Stories/);
   await phone.press('Start tour');
   await phone.press('Minimise player');
+  await phone.press('Close player');
   await phone.press('Back');
   await phone.press('Home', 'tab');
 });

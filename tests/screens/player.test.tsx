@@ -96,6 +96,16 @@ describe('Tour Player', () => {
     expect(device.audioPlayer.playedTitles).toEqual(['Red Sails']);
   });
 
+  test('Home does not repeat the tour that the mini player holds', async () => {
+    await playStop('Red Sails');
+    await press('Minimise player');
+
+    await press('Back');
+
+    expect(screen.getByRole('button', { name: /^Tours, / })).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Continue, Harbour Stories/ })).toBeNull();
+  });
+
   test('Home still offers an unfinished tour after another one ends', async () => {
     const app = await playStop('Red Sails');
     await perform(() => app.services.playback.endTour('detectives'));

@@ -1,17 +1,18 @@
 import { ThumbnailRow } from '@/components/catalog/thumbnail-row';
 import { Icon } from '@/components/ui/icon';
-import { useTourActions } from '@/hooks/use-playback';
+import { useNowPlaying, useTourActions } from '@/hooks/use-playback';
 import { useResumeStop, useTourInProgress } from '@/hooks/use-tours';
 import { playerStrings } from '@/i18n/player';
 import { tourStrings } from '@/i18n/tours';
 import { joinDetails } from '@/lib/format/format-quantities';
 
-/** Shows nothing unless a tour that is on show is in progress. */
+/** Offers an unfinished tour that is on show, unless the mini player already holds it. */
 export function ContinueCard() {
   const content = useTourInProgress();
   const stop = useResumeStop(content);
   const { openTour } = useTourActions();
-  if (!content || !stop) return null;
+  const playingTourId = useNowPlaying()?.tour.id;
+  if (!content || !stop || content.tour.id === playingTourId) return null;
 
   return (
     <ThumbnailRow
