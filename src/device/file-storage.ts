@@ -1,4 +1,4 @@
-export type StoredFile = { name: string; byteCount: number };
+type StoredFile = { name: string; byteCount: number };
 
 export type DownloadOptions = { signal: AbortSignal; onProgress(byteCount: number): void };
 

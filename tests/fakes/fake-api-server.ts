@@ -24,7 +24,7 @@ export type FakeRequest = {
 /** Returns undefined for a route that it does not serve. */
 export type RouteHandler = (request: FakeRequest) => FakeReply | undefined;
 
-export { buildRefusal, type FakeReply };
+export { buildRefusal };
 
 /** The API in memory. Tests can tell it to delay, fail or refuse. */
 export class FakeApiServer {

@@ -1,9 +1,8 @@
 import Constants from 'expo-constants';
-import { StyleSheet, View } from 'react-native';
 
 import { ScrollScreen } from '@/components/navigation/screen';
 import { SpeedChoices } from '@/components/player/speed-choices';
-import { Chip } from '@/components/ui/chip';
+import { ChoiceGrid } from '@/components/ui/choice-grid';
 import { ListGroup } from '@/components/ui/list-row';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Text } from '@/components/ui/text';
@@ -11,7 +10,6 @@ import { usePreference } from '@/hooks/use-preference';
 import { playerStrings } from '@/i18n/player';
 import { settingsStrings } from '@/i18n/settings';
 import { preferencesSchema } from '@/lib/preferences/preferences';
-import { spacing } from '@/theme/metrics';
 
 import { AboutSection } from './about-section';
 import { PrivacySection } from './privacy-section';
@@ -39,17 +37,13 @@ function AppearanceSection() {
   return (
     <>
       <SectionHeader title={settingsStrings.appearance} />
-      <View role="radiogroup" aria-label={settingsStrings.appearance} style={styles.choices}>
-        {preferencesSchema.shape.appearance.options.map((option) => (
-          <Chip
-            key={option}
-            label={settingsStrings.appearances[option]}
-            isSelected={option === appearance}
-            onPress={() => setAppearance(option)}
-            style={styles.choice}
-          />
-        ))}
-      </View>
+      <ChoiceGrid
+        label={settingsStrings.appearance}
+        options={preferencesSchema.shape.appearance.options}
+        selectedOption={appearance}
+        getOptionLabel={(option) => settingsStrings.appearances[option]}
+        onSelect={setAppearance}
+      />
     </>
   );
 }
@@ -83,13 +77,3 @@ function PlaybackSection() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  choice: { minWidth: '31%', paddingHorizontal: spacing.sm },
-});

@@ -4,7 +4,7 @@ import { sleep } from '@/lib/async/sleep';
 import type { MediaFile } from '@/lib/media/media-file';
 import type { MediaLibrary } from '@/lib/media/media-library';
 
-export const CONCURRENT_FILE_COUNT = 4;
+const CONCURRENT_FILE_COUNT = 4;
 const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
 type Options = {
