@@ -10,7 +10,7 @@ export function SpeedChoices({ onChosen }: { onChosen?(): void }) {
       label={playerStrings.speed}
       options={PLAYBACK_RATES}
       selectedOption={playbackRate}
-      getOptionLabel={playerStrings.speedValue}
+      getOptionLabel={(rate) => playerStrings.speedValue(rate)}
       onSelect={(rate) => {
         setPlaybackRate(rate);
         onChosen?.();
