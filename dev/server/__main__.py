@@ -37,6 +37,7 @@ def serve_sample_museum(
     if reset:
         drop_database(settings.database_url)
     create_database(settings.database_url)
+    settings.media_directory.mkdir(parents=True, exist_ok=True)
     database = Database(settings.database_url)
     migrate_database(database.engine)
     with database.session_factory.begin() as session:
