@@ -17,6 +17,11 @@ async function getRouteAfter(action: () => unknown) {
 
 const raisePhone = () => getRouteAfter(() => app.device.holdPose('raised'));
 
+function finishScan() {
+  const resumeDetection = app.earpiece.suspendDetection();
+  resumeDetection();
+}
+
 test('raising dims the screen, and lowering restores it', async () => {
   await raisePhone();
   expect(app.device.display.brightness).toBeLessThan(0.1);
@@ -35,6 +40,7 @@ test.each<[string, () => unknown]>([
   ['the toggle is off', () => app.preferencesStore.setState({ isRaiseToEarEnabled: false })],
   ['the stop is paused', () => app.playback.transport.pause()],
   ['detection is suspended', () => app.earpiece.suspendDetection()],
+  ['the phone has not been lowered since a scan', finishScan],
 ])('raising does nothing when %s', async (_, arrange) => {
   arrange();
 
@@ -60,6 +66,14 @@ test.each<[string, () => unknown]>([
   await raisePhone();
 
   expect(await getRouteAfter(action)).toBe('speaker');
+});
+
+test('after a scan, lowering and raising uses the earpiece again', async () => {
+  finishScan();
+
+  app.device.holdPose('lowered');
+
+  expect(await raisePhone()).toBe('earpiece');
 });
 
 test('leaving the app at the ear restores the brightness', async () => {

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '@/device/subscription';
 import type { PlaybackController } from '@/lib/playback/playback-controller';
 import type { Preferences } from '@/lib/preferences/preferences';
 
-import { LOWERED_POSE, updatePose } from './pose-detector';
+import { LOWERED_POSE, RAISED_POSE, updatePose } from './pose-detector';
 
 const DIMMED_BRIGHTNESS = 0.02;
 
@@ -74,13 +74,14 @@ export class EarpieceController {
     this.updateRoute();
   }
 
-  /** Scanning holds the phone upright too. Call the result to resume detection. */
+  /** Scanning holds the phone upright too. The result resumes detection once it is lowered. */
   suspendDetection(): Unsubscribe {
     this.suspensionCount += 1;
     this.updateRoute();
     return () => {
       this.suspensionCount -= 1;
-      this.updateRoute();
+      this.pose = RAISED_POSE;
+      this.dismissPose();
     };
   }
 

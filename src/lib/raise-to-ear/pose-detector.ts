@@ -10,6 +10,7 @@ export type Pose = {
 };
 
 export const LOWERED_POSE: Pose = { isRaised: false, changingSinceMs: null };
+export const RAISED_POSE: Pose = { isRaised: true, changingSinceMs: null };
 
 /** Samples arrive at an uneven rate, so a hold is measured in time and not in samples. */
 export function updatePose(pose: Pose, sample: MotionSample): Pose {
