@@ -36,8 +36,11 @@ export function DragTrack({
   style,
   children,
 }: Props) {
-  const [width, setWidth] = useState(1);
+  const [width, setWidth] = useState(0);
+  // Without a width, a touch has no position on the track.
+  const isMeasured = width > 0;
   const pan = usePanGesture({
+    enabled: isMeasured,
     runOnJS: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     failOffsetY: [-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD],
@@ -45,6 +48,7 @@ export function DragTrack({
     onDeactivate: ({ x }) => onCommit(clampFraction(x / width)),
   });
   const tap = useTapGesture({
+    enabled: isMeasured,
     runOnJS: true,
     onActivate: ({ x }) => onCommit(clampFraction(x / width)),
   });
