@@ -51,6 +51,15 @@ export function CommentComposer({ artworkId, ref }: Props) {
 
   return (
     <>
+      {characterCount >= COUNTER_THRESHOLD && (
+        <Text
+          variant="caption"
+          tone={characterCount > MAX_COMMENT_LENGTH ? 'error' : 'secondaryText'}
+          style={styles.counter}
+        >
+          {commentStrings.characterCount(characterCount, MAX_COMMENT_LENGTH)}
+        </Text>
+      )}
       <FormField
         control={control}
         name="body"
@@ -71,15 +80,6 @@ export function CommentComposer({ artworkId, ref }: Props) {
           />
         }
       />
-      {characterCount >= COUNTER_THRESHOLD && (
-        <Text
-          variant="caption"
-          tone={characterCount > MAX_COMMENT_LENGTH ? 'error' : 'secondaryText'}
-          style={styles.counter}
-        >
-          {commentStrings.characterCount(characterCount, MAX_COMMENT_LENGTH)}
-        </Text>
-      )}
     </>
   );
 }
@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
   longInput: { paddingVertical: 0, marginVertical: spacing.md },
   // Centred on one line of text, and beside the last of several.
   postButton: { alignSelf: 'flex-end', marginBottom: spacing.xs - 1 },
-  counter: { alignSelf: 'flex-end', marginTop: -spacing.sm },
+  counter: { alignSelf: 'flex-end', marginBottom: -spacing.sm },
 });

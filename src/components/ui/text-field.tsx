@@ -11,7 +11,7 @@ import { Text } from './text';
 type Props = TextInputProps & {
   ref?: Ref<TextInputInstance>;
   label: string;
-  /** "pill" hides the label visually, for a search bar or a composer. */
+  /** "pill", for a search bar or a composer, hides the label and shows the error above. */
   variant?: 'form' | 'pill';
   error?: string;
   leading?: ReactNode;
@@ -34,6 +34,11 @@ export function TextField(props: Props) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   useAnnouncement(error);
+  const errorText = error && (
+    <Text variant="small" tone="error">
+      {error}
+    </Text>
+  );
 
   return (
     <View style={styles.field}>
@@ -42,6 +47,8 @@ export function TextField(props: Props) {
           {label}
         </Text>
       )}
+      {/* A composer lies just above the keyboard, which would cover text beneath it. */}
+      {variant === 'pill' && errorText}
       <View
         style={[
           styles.box,
@@ -70,11 +77,7 @@ export function TextField(props: Props) {
         />
         {trailing}
       </View>
-      {error && (
-        <Text variant="small" tone="error">
-          {error}
-        </Text>
-      )}
+      {variant === 'form' && errorText}
     </View>
   );
 }
