@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { findTourContent, listToursOnShow } from '@/lib/catalog/catalog-index';
+import { listPlayableTours } from '@/lib/downloads/playable-tours';
 import { findResumeStop } from '@/lib/playback/playback-controller';
 import { getTourProgress, type TourProgress } from '@/lib/playback/tour-progress';
 import type { Stop, TourContent } from '@/types/catalog';
@@ -11,18 +11,11 @@ import { useMuseumDate } from './use-app-status';
 import { useCatalog } from './use-catalog';
 import { useServices } from './use-services';
 
-/** A downloaded tour keeps its stored stops until its update is complete. */
 export function useToursOnShow(): TourContent[] {
   const catalog = useCatalog();
   const today = useMuseumDate();
   const downloads = useStore(useServices().downloadsStore, (state) => state.downloads);
-  return useMemo(
-    () =>
-      listToursOnShow(catalog, today).flatMap(
-        ({ id }) => downloads[id]?.installed ?? findTourContent(catalog, id) ?? [],
-      ),
-    [catalog, today, downloads],
-  );
+  return useMemo(() => listPlayableTours(catalog, today, downloads), [catalog, today, downloads]);
 }
 
 /** Undefined if the tour is unpublished or its exhibition is not on show. */

@@ -20,6 +20,7 @@ export const playerStrings = {
   buffering: 'Loading…',
   failed: 'This stop didn’t load. Check your connection, or read the transcript below.',
   failedBriefly: 'Couldn’t load this stop',
+  withdrawn: 'That stop is no longer available',
   raiseToEar: 'Raise to ear',
   earpiece: 'Earpiece',
   autoAdvance: 'Auto-play',

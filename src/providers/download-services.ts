@@ -52,7 +52,8 @@ export async function loadDownloadServices(services: RequiredServices) {
         ...listOfflineImageFiles(),
         ...storedFloorsStore.getState().floors.map(getFloorFile),
         ...downloadManager.listRetainedFiles(),
-        ...(nowPlaying ? listTourFiles(nowPlaying) : []),
+        // The stop that is playing may be an older version than the one in its tour.
+        ...(nowPlaying ? listTourFiles({ tour: nowPlaying.tour, stops: [nowPlaying.stop] }) : []),
       ])
       .catch(device.reportError);
   }

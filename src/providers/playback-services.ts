@@ -1,5 +1,11 @@
+import type { StoreApi } from 'zustand/vanilla';
+
 import type { Unsubscribe } from '@/device/subscription';
+import { playerStrings } from '@/i18n/player';
+import type { DownloadsState } from '@/lib/downloads/download-state';
+import { listPlayableTours } from '@/lib/downloads/playable-tours';
 import { getImageFile, getRecordingFile } from '@/lib/media/media-file';
+import { toWallClock } from '@/lib/museum-time/museum-clock';
 import type { Track } from '@/lib/playback/media-transport';
 import { type NowPlaying, PlaybackController } from '@/lib/playback/playback-controller';
 import { EarpieceController } from '@/lib/raise-to-ear/earpiece-controller';
@@ -38,6 +44,28 @@ export async function loadPlaybackServices(core: CoreServices) {
   return { progressStore, playback, earpiece };
 }
 
-export function startPlaybackServices({ playback, earpiece }: PlaybackServices): Unsubscribe[] {
-  return [() => playback.closePlayer(), earpiece.start()];
+export function startPlaybackServices(
+  services: CoreServices & PlaybackServices & { downloadsStore: StoreApi<DownloadsState> },
+): Unsubscribe[] {
+  const { playback, earpiece, catalogRepository, downloadsStore, toastStore } = services;
+
+  function updatePlayingTour(): void {
+    const { catalog } = catalogRepository.store.getState();
+    const { nowPlaying } = playback.store.getState();
+    if (!catalog || !nowPlaying) return;
+    const today = toWallClock(Date.now(), catalog.museum).date;
+    const tours = listPlayableTours(catalog, today, downloadsStore.getState().downloads);
+    playback.updateContent(tours.find(({ tour }) => tour.id === nowPlaying.tour.id));
+    if (playback.store.getState().nowPlaying) return;
+    toastStore.setState({ toast: { icon: 'alert-circle', title: playerStrings.withdrawn } });
+  }
+
+  return [
+    catalogRepository.store.subscribe(({ catalog }, previous) => {
+      if (catalog !== previous.catalog) updatePlayingTour();
+    }),
+    downloadsStore.subscribe(updatePlayingTour),
+    () => playback.closePlayer(),
+    earpiece.start(),
+  ];
 }

@@ -227,6 +227,17 @@ describe('Kids tour', () => {
     expect(screen.getByRole('heading', { name: 'Count the boats' })).toBeVisible();
   });
 
+  test('starting a completed tour gives an empty stamp card', async () => {
+    const app = await playStop('Circles', 'safari');
+    await press('Two');
+    await press('Finish tour');
+    await app.restart('/tour/safari');
+
+    await press('Start tour');
+
+    expect(screen.getByRole('img', { name: '0 of 1 stamp' })).toBeVisible();
+  });
+
   test('"Start again" gives a sibling an empty stamp card', async () => {
     await playStop('Find the sun', 'detectives');
     await press('Two');

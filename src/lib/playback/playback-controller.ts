@@ -47,26 +47,43 @@ export class PlaybackController {
   /** Plays a stop. The stop that the tour was left at continues from its position. */
   playStop(content: TourContent, stopId: string): void {
     const stopIndex = content.stops.findIndex((stop) => stop.id === stopId);
-    if (stopIndex === -1) return;
+    const stop = content.stops[stopIndex];
+    if (!stop) return;
     if (this.store.getState().nowPlaying?.stop.id !== stopId) {
       const { currentStopId, positionSec } = this.getProgress(content.tour.id);
-      this.selectStop(content, stopIndex, currentStopId === stopId ? positionSec : 0);
+      // Staff may have replaced the recording with a shorter one.
+      const canResume = currentStopId === stopId && positionSec < stop.durationSec;
+      this.selectStop(content, stopIndex, canResume ? positionSec : 0);
     }
     this.transport.play();
   }
 
-  /** Starts a tour, or continues it where the visitor left it. */
+  /** Starts a tour, or continues it where the visitor left it. A completed one starts afresh. */
   playTour(content: TourContent): void {
-    const stop = findResumeStop(content, this.collaborators.progressStore.getState());
-    const stopId = (stop ?? content.stops[0])?.id;
-    if (stopId) this.playStop(content, stopId);
+    const resumeStop = findResumeStop(content, this.collaborators.progressStore.getState());
+    const progress = this.getProgress(content.tour.id);
+    if (resumeStop) this.playStop(content, resumeStop.id);
+    else if (content.stops.every((stop) => hasStamp(progress, stop))) this.restartTour(content);
+    else this.playFirstStop(content);
   }
 
   /** Forgets heard stops and stamps, and plays the first stop. */
   restartTour(content: TourContent): void {
     this.closePlayer();
     updateTourProgress(this.collaborators.progressStore, content.tour.id, EMPTY_TOUR_PROGRESS);
-    this.playTour(content);
+    this.playFirstStop(content);
+  }
+
+  /** Applies staff's changes to the tour in the player. Closes it if its stop was withdrawn. */
+  updateContent(content: TourContent | undefined): void {
+    const currentStop = this.store.getState().nowPlaying?.stop;
+    if (!currentStop) return;
+    const stopIndex = content?.stops.findIndex(({ id }) => id === currentStop.id) ?? -1;
+    const newStop = content?.stops[stopIndex];
+    if (!content || !newStop) return this.closePlayer();
+    // A replaced recording plays to its end, with its own duration and transcript.
+    const stop = newStop.mediaUrl === currentStop.mediaUrl ? newStop : currentStop;
+    this.store.setState({ nowPlaying: { ...content, stop, stopIndex } });
   }
 
   /** Keeps heard stops and stamps, but no longer offers "Continue". */
@@ -105,6 +122,11 @@ export class PlaybackController {
       this.advanceTimeout = setTimeout(() => this.advanceAutomatically(), ANSWER_DISPLAY_MS);
     }
     return true;
+  }
+
+  private playFirstStop(content: TourContent): void {
+    const [firstStop] = content.stops;
+    if (firstStop) this.playStop(content, firstStop.id);
   }
 
   private selectStop({ tour, stops }: TourContent, stopIndex: number, positionSec: number): void {
