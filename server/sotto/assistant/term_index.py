@@ -1,4 +1,4 @@
-"""An inverted index with BM25 ranking. Unlike bm25s and rank-bm25, it can change in place."""
+"""An inverted index with BM25 ranking. Unlike that of bm25s, it can change in place."""
 
 import heapq
 import math
