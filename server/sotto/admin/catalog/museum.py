@@ -94,7 +94,9 @@ class MuseumResource(Resource[Museum]):
     def list_attention_items(self, context: RequestContext) -> list[AttentionItem]:
         if context.museum.weekly_hours:
             return []
-        link = Link("Enter the name, time zone and hours", self.url, "Until then, the app shows no hours.")
+        link = Link(
+            "Enter the name, time zone and hours", self.url, "Until then, the app shows no hours."
+        )
         return [AttentionItem("No opening hours", self.icon, 1, self.url, [link])]
 
 
