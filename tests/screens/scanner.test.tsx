@@ -117,11 +117,12 @@ describe('the camera', () => {
     expect(device.audioOutput.route).toBe('speaker');
   });
 
-  test('restores raise to ear on leaving the tab', async () => {
+  test('restores raise to ear once the tab is left and the phone lowered', async () => {
     const { device, services } = await renderApp('/scan');
     await perform(() => services.playback.playTour(harbourTour));
     await press('Tours', 'tab');
 
+    await perform(() => device.holdPose('lowered'));
     await perform(() => device.holdPose('raised'));
 
     expect(device.audioOutput.route).toBe('earpiece');
