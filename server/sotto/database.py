@@ -10,7 +10,7 @@ from alembic import command
 from alembic.config import Config
 from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
-from sqlalchemy import Engine, create_engine
+from sqlalchemy import Connection, Engine, create_engine, text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session, sessionmaker
 
@@ -69,6 +69,15 @@ def _build_connect_arguments(timeout_sec: float | None) -> dict[str, object]:
         # MySQL ends a wait for a row lock before the read timeout would close the connection.
         "init_command": f"SET innodb_lock_wait_timeout = {math.ceil(timeout_sec / 2)}",
     }
+
+
+def begin_read_committed(executor: Session | Connection) -> None:
+    """Give the transaction that starts next the isolation level READ COMMITTED.
+
+    SQLAlchemy's `isolation_level` option sets and resets the level outside its error handling, so
+    an outage at those moments would raise the driver's exception and not OperationalError.
+    """
+    executor.execute(text("SET TRANSACTION ISOLATION LEVEL READ COMMITTED"))
 
 
 def migrate_database(engine: Engine) -> None:

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import delete, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from sotto.database import Database
+from sotto.database import Database, begin_read_committed
 from sotto.orm import get_utc_now
 
 BATCH_ROW_COUNT = 100
@@ -20,8 +20,8 @@ def delete_expired_rows(
     """
     expired_keys = select(primary_key).where(expires_at <= get_utc_now()).limit(BATCH_ROW_COUNT)
     # Without gap locks and without waiting for locked rows, this cannot deadlock with a request.
-    engine = database.engine.execution_options(isolation_level="READ COMMITTED")
-    with engine.begin() as connection:
+    with database.engine.begin() as connection:
+        begin_read_committed(connection)
         keys = connection.scalars(expired_keys.with_for_update(skip_locked=True)).all()
         if keys:
             connection.execute(delete(primary_key.class_).where(primary_key.in_(keys)))

@@ -24,7 +24,7 @@ from sotto.accounts.tokens import (
     revoke_other_tokens,
 )
 from sotto.catalog.service import get_museum
-from sotto.database import Database
+from sotto.database import Database, begin_read_committed
 from sotto.email_addresses import normalize_email
 from sotto.expired_rows import delete_expired_rows
 from sotto.mail.mailer import Mailer, MailUnavailableError
@@ -87,7 +87,7 @@ class SignInService:
         code_hash = codes.hash_code(self.secret_key, email, code)
         with self.database.session_factory() as session:
             # Gap locks would make the sign-ups of different emails deadlock.
-            session.connection(execution_options={"isolation_level": "READ COMMITTED"})
+            begin_read_committed(session)
             if not codes.consume_code(session, email, code_hash):
                 session.commit()
                 raise InvalidCodeError

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, joinedload
 
 from sotto.accounts.errors import UnauthenticatedError
 from sotto.accounts.models import AccessToken, User
+from sotto.database import begin_read_committed
 from sotto.orm import get_utc_now
 
 APP_TOKEN_LIFETIME = timedelta(days=365)
@@ -46,7 +47,7 @@ def authenticate_and_lock_user(session: Session, token: str) -> AccessToken:
     This must be the first use of `session`. READ COMMITTED lets it see what the previous holder
     of the lock wrote, and takes no gap locks, on which different users' inserts would deadlock.
     """
-    session.connection(execution_options={"isolation_level": "READ COMMITTED"})
+    begin_read_committed(session)
     user_id = authenticate_token(session, token).user_id
     session.get(User, user_id, with_for_update=True, populate_existing=True)
     # The previous holder may have revoked the token or deleted the account.
