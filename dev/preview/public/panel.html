@@ -80,7 +80,7 @@
           <option value="denied">Denied</option>
         </select>
       </label>
-      <label>QR code in view <input name="qrPayload" placeholder="GX:…, then Enter" /></label>
+      <label>QR code in view <input name="qrPayload" placeholder="GX:… + Enter" /></label>
       <p id="device-state"></p>
     </form>
     <script type="module" src="/panel.js"></script>
